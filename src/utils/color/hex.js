@@ -1,0 +1,62 @@
+// Hex text to and from channels. A "packed" color is the integer 0xRRGGBB.
+export const WHITE = '#FFFFFF';
+export const BLACK = '#000000';
+
+const BYTE_TEXT = Array.from({ length: 256 }, (_, byte) => byte.toString(16).toUpperCase().padStart(2, '0'));
+
+// Zero-width marks travel with text that is copied from chats and documents.
+const PADDING = /[\s\u200B-\u200F\u2060]/;
+
+function digitsOf(text) {
+  let start = 0;
+  let end = text.length;
+  while (start < end && PADDING.test(text[start])) start++;
+  while (end > start && PADDING.test(text[end - 1])) end--;
+  return text.slice(text[start] === '#' ? start + 1 : start, end);
+}
+
+/** `#RRGGBB` for 3 or 6 hex digits with an optional "#", and null for anything else. */
+export function parseHex(text) {
+  if (typeof text !== 'string') return null;
+  const digits = digitsOf(text);
+  if (!/^(?:[0-9a-f]{3}){1,2}$/i.test(digits)) return null;
+  return `#${digits.length === 3 ? digits.replace(/./g, '$&$&') : digits}`.toUpperCase();
+}
+
+/** Why `parseHex` refuses this text, or null if it does not. */
+export function hexProblem(text) {
+  if (parseHex(text)) return null;
+  const digits = digitsOf(text);
+  if (/^(rgb|hsl|hsb|oklch)a?\s*\(/i.test(digits)) return 'Enter the color as hex, such as #0F6CBD.';
+  if (/\s/.test(digits)) return 'Remove the spaces inside the hex.';
+  const stray = digits.match(/[^0-9a-f]/iu);
+  if (stray) return `“${stray[0]}” is not a hex digit. Use 0–9 and A–F.`;
+  if (digits.length === 8) return 'No alpha: use 6 hex digits, not 8.';
+  return 'Use 3 or 6 hex digits, such as #0F6CBD.';
+}
+
+/** The packed value of any text that `parseHex` accepts. */
+export function pack(hex) {
+  if (hex?.length === 7 && hex[0] === '#' && hex[6] > ' ') {
+    const packed = Number(`0x${hex.slice(1)}`);
+    if (packed >= 0) return packed;
+  }
+  const clean = parseHex(hex);
+  if (!clean) throw new RangeError(`Not a hex color: ${hex}`);
+  return pack(clean);
+}
+
+export const bytesToHex = (r, g, b) => `#${BYTE_TEXT[r]}${BYTE_TEXT[g]}${BYTE_TEXT[b]}`;
+
+export const packedToHex = (packed) => bytesToHex(packed >> 16, (packed >> 8) & 255, packed & 255);
+
+// The margin lets a half that floating point left just short still round up.
+const toByte = (value) => (value <= 0 ? 0 : value >= 255 ? 255 : (value + 0.500000001) | 0);
+
+/** Rounds channels of 0–255 half up, and clips them. */
+export const rgbToHex = (r, g, b) => bytesToHex(toByte(r), toByte(g), toByte(b));
+
+export function hexToRgb(hex) {
+  const packed = pack(hex);
+  return { r: packed >> 16, g: (packed >> 8) & 255, b: packed & 255 };
+}

@@ -1,0 +1,75 @@
+// Reduces an image to a short list of weighted colors. A pixel weighs as much as its alpha.
+// Pixels are read as little-endian words, 0xAABBGGRR.
+
+const MAX_FINE_BINS = 400;
+const FLAT_STRIDE = 7;
+
+const pointOf = (color, weight) => ({ r: color & 255, g: (color >> 8) & 255, b: color >> 16, weight });
+
+const pointsOf = (weights) => Array.from(weights, ([color, weight]) => pointOf(color, weight));
+
+/** Every exact color, or null as soon as there are more than `limit`. */
+export function exactColors(pixels, limit) {
+  const weights = new Map();
+  for (let start = 0, end = 0; start < pixels.length; start = end) {
+    const pixel = pixels[start];
+    while (pixels[end] === pixel) end++;
+    const alpha = pixel >>> 24;
+    if (!alpha) continue;
+    const color = pixel & 0xffffff;
+    weights.set(color, (weights.get(color) ?? 0) + alpha * (end - start));
+    if (weights.size > limit) return null;
+  }
+  return pointsOf(weights);
+}
+
+/** The colors of flat areas, with weights estimated from a sample. */
+export function flatColors(pixels) {
+  const weights = new Map();
+  for (let index = 2, end = pixels.length; index < end; index += FLAT_STRIDE) {
+    const pixel = pixels[index];
+    if (pixel === pixels[index - 1] && pixel === pixels[index - 2] && pixel >>> 24) {
+      const color = pixel & 0xffffff;
+      weights.set(color, (weights.get(color) ?? 0) + (pixel >>> 24) * FLAT_STRIDE);
+    }
+  }
+  return pointsOf(weights);
+}
+
+/** Joins bins that share four bits a channel, each at the weighted mean of its parts. */
+function coarsen(points) {
+  const bins = [];
+  const byKey = new Array(4096);
+  for (let index = 0; index < points.length; index++) {
+    const point = points[index];
+    const key = (point.r >> 4) | ((point.g >> 4) << 4) | ((point.b >> 4) << 8);
+    const bin = byKey[key];
+    if (bin) {
+      bin.weight += point.weight;
+      const share = point.weight / bin.weight;
+      bin.r += (point.r - bin.r) * share;
+      bin.g += (point.g - bin.g) * share;
+      bin.b += (point.b - bin.b) * share;
+    } else {
+      byKey[key] = point;
+      bins.push(point);
+    }
+  }
+  return bins;
+}
+
+/** Bins of five bits a channel, or of four where that would be many. */
+export function binnedColors(pixels) {
+  const weights = new Float64Array(32768);
+  for (let index = 0, end = pixels.length; index < end; index++) {
+    const pixel = pixels[index];
+    weights[((pixel >> 3) & 31) | ((pixel >> 6) & 992) | ((pixel >> 9) & 31744)] += pixel >>> 24;
+  }
+  const points = [];
+  for (let bin = 0; bin < 32768; bin++) {
+    const weight = weights[bin];
+    if (weight)
+      points.push({ r: (bin & 31) * 8 + 3.5, g: ((bin >> 5) & 31) * 8 + 3.5, b: (bin >> 10) * 8 + 3.5, weight });
+  }
+  return points.length > MAX_FINE_BINS ? coarsen(points) : points;
+}
