@@ -1,0 +1,49 @@
+// Rules for a palette.
+import { HARMONY_LABELS, SOURCE_LABELS } from '../../constants/labels.js';
+import { MAX_COLORS, MAX_LABEL_LENGTH, MIN_COLORS } from '../../constants/limits.js';
+import { countOf } from '../text.js';
+import { lengthProblem, nameProblem } from './names.js';
+import { tagsProblem } from './tags.js';
+
+const STORED_HEX = /^#[0-9A-F]{6}$/;
+
+export const isStoredHex = (value) => STORED_HEX.test(value);
+
+export const isText = (value) => typeof value === 'string';
+
+export const isRecord = (value) =>
+  isText(value?.id) && isText(value.name) && isText(value.createdAt) && isText(value.updatedAt);
+
+/** Whether stored data has the shape that the screens rely on. */
+export const isPalette = (value) =>
+  isRecord(value) &&
+  Array.isArray(value.tags) &&
+  value.tags.every(isText) &&
+  Array.isArray(value.colors) &&
+  value.colors.length >= MIN_COLORS &&
+  value.colors.every((color) => isStoredHex(color?.hex));
+
+export const colorNameProblem = (name) => lengthProblem('A color name', name ?? '', MAX_LABEL_LENGTH);
+
+/** Why this palette cannot be saved, or null. */
+export function paletteProblem({ name, tags, colors }) {
+  if (colors.length < MIN_COLORS) return 'Add a second color before you save.';
+  if (colors.length > MAX_COLORS) return `A palette can have up to ${MAX_COLORS} colors.`;
+  return (
+    nameProblem(name) ?? tagsProblem(tags) ?? colors.map((color) => colorNameProblem(color.name)).find(Boolean) ?? null
+  );
+}
+
+export const hexesOf = (colors) => colors.map((color) => color.hex);
+
+/** Each color's part of a whole. A color with no weight takes the mean of the others. */
+export function sharesOf(colors) {
+  const known = colors.map((color) => color.weight).filter((weight) => weight > 0);
+  const standIn = known.length ? known.reduce((sum, weight) => sum + weight) / known.length : 1;
+  return colors.map((color) => (color.weight > 0 ? color.weight : standIn) / (standIn * colors.length));
+}
+
+export const summaryOf = ({ source, harmonyType, colors, tags }) =>
+  [HARMONY_LABELS[harmonyType] ?? SOURCE_LABELS[source], countOf(colors.length, 'color'), tags.join(', ')]
+    .filter(Boolean)
+    .join(' · ');
