@@ -1,0 +1,29 @@
+// A wide, rounded button. The primary one is filled with the accent.
+import { StyleSheet } from 'react-native';
+import { Button } from 'react-native-paper';
+import { RADIUS, TOUCH } from '../constants/metrics';
+
+const MODES = { primary: 'contained', secondary: 'contained-tonal', quiet: 'text' };
+
+export function ActionButton({ label, kind = 'secondary', grow, ...rest }) {
+  return (
+    <Button
+      mode={MODES[kind]}
+      accessibilityLabel={label}
+      maxFontSizeMultiplier={1.4}
+      style={[styles.button, grow && styles.grow]}
+      contentStyle={styles.content}
+      labelStyle={styles.label}
+      {...rest}
+    >
+      {label}
+    </Button>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: RADIUS.round },
+  grow: { flexGrow: 1, flexBasis: 'auto', minWidth: '40%' },
+  content: { minHeight: TOUCH },
+  label: { fontSize: 15, fontWeight: '600' },
+});

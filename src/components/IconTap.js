@@ -1,0 +1,20 @@
+// A round button that shows only an icon.
+import { RADIUS, TOUCH } from '../constants/metrics';
+import { themedStyles } from '../hooks/themedStyles';
+import { Icon } from './Icon';
+import { CENTERED } from './surfaces';
+import { Tap } from './Tap';
+
+export function IconTap({ icon, label, tone, color, filled, ...rest }) {
+  const styles = useStyles();
+  return (
+    <Tap aria-label={label} style={[styles.button, filled && styles.filled]} {...rest}>
+      <Icon name={icon} tone={tone} color={color} />
+    </Tap>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  button: { ...CENTERED, width: TOUCH, height: TOUCH, borderRadius: RADIUS.round },
+  filled: { backgroundColor: theme.raised },
+}));
