@@ -1,0 +1,39 @@
+// The harmony's finer controls: spread, hue and saturation, and which wheel it turns on.
+import { useCallback } from 'react';
+import { Section } from '../../../components/Section';
+import { Segmented } from '../../../components/Segmented';
+import { HARMONIES } from '../../../utils/color';
+import { configure } from '../../../utils/draft/edits';
+import { turnTo } from '../../../utils/draft/handles';
+import { WHEEL_HINTS, WHEEL_LABELS } from '../constants';
+import { ChannelSlider } from './ChannelSlider';
+import { Slider } from './Slider';
+
+export function HarmonyTuning({ draft, actions }) {
+  const range = HARMONIES[draft.harmonyType].spread;
+  const onWheel = useCallback((wheel) => actions.edit(configure, { wheel }), [actions]);
+  const onColor = (hsb, gesture) => actions.stroke(gesture, turnTo, hsb);
+  return (
+    <>
+      <Section title="Wheel" note={WHEEL_HINTS[draft.wheel]}>
+        <Segmented label="Wheel" options={WHEEL_LABELS} value={draft.wheel} onChange={onWheel} />
+      </Section>
+      <Section title="Fine-tune">
+        {range && (
+          <Slider
+            label="Spread"
+            unit="°"
+            whole
+            min={range.min}
+            max={range.max}
+            value={draft.spread}
+            onChange={(spread, gesture) => actions.stroke(gesture, configure, { spread })}
+            onSettle={actions.settle}
+          />
+        )}
+        <ChannelSlider channel="h" hsb={draft.base.hsb} onChange={onColor} onSettle={actions.settle} />
+        <ChannelSlider channel="s" hsb={draft.base.hsb} onChange={onColor} onSettle={actions.settle} />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,131 @@
+// A slider with a number field. It takes sideways drags and taps, and lets the page scroll through it.
+import { LinearGradient } from 'expo-linear-gradient';
+import clamp from 'lodash/clamp';
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { FieldLabel, Input } from '../../../components/Field';
+import { FIXED_COLORS } from '../../../config/themes';
+import { RADIUS, SPACE, TOUCH } from '../../../constants/metrics';
+import { themedStyles } from '../../../hooks/themedStyles';
+import { adjustable } from '../adjustable';
+import { useDrag } from '../useDrag';
+import { useTypedText } from '../useTypedText';
+
+const THUMB = 26;
+const LEFT = { x: 0, y: 0 };
+const RIGHT = { x: 1, y: 0 };
+
+const buildGesture = (on) =>
+  Gesture.Race(
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-3, 3])
+      .failOffsetY([-10, 10])
+      .onStart(() => Keyboard.dismiss())
+      .onUpdate(({ x }) => on.slide(x))
+      .onEnd(() => on.release()),
+    Gesture.Tap()
+      .runOnJS(true)
+      .maxDistance(10)
+      .onEnd(({ x }, isTap) => {
+        if (isTap) on.slide(x);
+        on.release();
+      }),
+  );
+
+function NumberField({ label, value, min, max, onChange, onSettle }) {
+  const styles = useStyles();
+  const [typed, type, forget] = useTypedText(value);
+  const gesture = `${label} value`;
+
+  function onChangeText(text) {
+    const number = Number.parseFloat(text.replace(',', '.'));
+    const next = Number.isNaN(number) ? value : onChange(clamp(number, min, max), gesture);
+    type(text, next);
+  }
+
+  return (
+    <Input
+      label={gesture}
+      value={typed ?? String(Math.round(value))}
+      inputMode="decimal"
+      selectTextOnFocus
+      maxFontSizeMultiplier={1.2}
+      onChangeText={onChangeText}
+      onBlur={() => {
+        forget();
+        onSettle(gesture);
+      }}
+      style={styles.number}
+    />
+  );
+}
+
+/** `onChange(value, gesture)` is followed by `onSettle(gesture)` when the drag or the typing ends. */
+export function Slider({ label, unit, value, min = 0, max, whole, track, thumb, onChange, onSettle }) {
+  const styles = useStyles();
+  const [length, setLength] = useState(0);
+  const drag = `drag ${label}`;
+
+  function change(wanted, gesture) {
+    const next = clamp(whole ? Math.round(wanted) : wanted, min, max);
+    onChange(next, gesture);
+    return next;
+  }
+
+  const gesture = useDrag(buildGesture, {
+    slide: (x) => change(min + ((max - min) * (x - THUMB / 2)) / length, drag),
+    release: () => onSettle(drag),
+  });
+  const now = Math.round(value);
+  const onStep = (steps) => change(now + steps, null);
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.main}>
+        <FieldLabel>{label}</FieldLabel>
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View
+            {...adjustable({ label, min, max, now, text: `${now}${unit}`, swipeSteps: 5, onStep })}
+            onLayout={({ nativeEvent }) => setLength(nativeEvent.layout.width - THUMB)}
+            style={styles.target}
+          >
+            {track ? (
+              <LinearGradient colors={track} start={LEFT} end={RIGHT} style={styles.track} />
+            ) : (
+              <View style={styles.track} />
+            )}
+            <View
+              style={[
+                styles.thumb,
+                thumb && { backgroundColor: thumb },
+                { transform: [{ translateX: (length * (value - min)) / (max - min) }] },
+              ]}
+            />
+          </View>
+        </GestureDetector>
+      </View>
+      <NumberField label={label} value={value} min={min} max={max} onChange={change} onSettle={onSettle} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm },
+  main: { flex: 1, gap: SPACE.xs },
+  target: { height: TOUCH, justifyContent: 'center' },
+  track: { height: 14, borderRadius: 7, backgroundColor: theme.raised, boxShadow: `0 0 0 1px ${theme.swatchEdge}` },
+  thumb: {
+    position: 'absolute',
+    width: THUMB,
+    height: THUMB,
+    borderWidth: 3,
+    borderColor: FIXED_COLORS.handleRing,
+    borderRadius: RADIUS.round,
+    backgroundColor: theme.accent,
+    boxShadow: `0 1px 4px ${FIXED_COLORS.handleShadow}`,
+    pointerEvents: 'none',
+  },
+  number: { width: 52, paddingHorizontal: 0, textAlign: 'center', fontVariant: ['tabular-nums'] },
+}));

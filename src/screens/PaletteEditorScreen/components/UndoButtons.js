@@ -1,0 +1,13 @@
+// Undo and redo, in the header.
+import { View } from 'react-native';
+import { IconTap } from '../../../components/IconTap';
+import { ROW } from '../../../components/surfaces';
+
+export function UndoButtons({ canUndo, canRedo, actions }) {
+  return (
+    <View style={ROW}>
+      <IconTap icon="undo" label="Undo" disabled={!canUndo} onPress={actions.undo} />
+      <IconTap icon="redo" label="Redo" disabled={!canRedo} onPress={actions.redo} />
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+// The editor's words and sizes.
+export const HARMONY_HINTS = {
+  complementary: 'Opposites: one bold accent against your base.',
+  analogous: 'Neighbors: calm, for grounds and gradients.',
+  triadic: 'Three even steps: lively and balanced.',
+  'split-complementary': 'Strong contrast, softer than opposites.',
+  tetradic: 'Two opposite pairs: rich, with one in the lead.',
+  square: 'Four even steps: good for charts and tags.',
+};
+
+export const WHEEL_LABELS = { standard: 'Standard', painter: 'Painter’s', perceptual: 'Perceptual' };
+
+export const WHEEL_HINTS = {
+  standard: 'Red, green and blue, as on a screen.',
+  painter: 'Red, yellow and blue, as when mixing paint.',
+  perceptual: 'Every color looks equally light (OKLCH).',
+};
+
+export const MODE_LABELS = { shades: 'Shades', tints: 'Tints', gradient: 'Gradient' };
+
+export const WHEEL = { min: 232, max: 380, rim: 12, baseHandle: 38, handle: 28, reach: 32 };
+
+// The height that the header, pills, base row, one row of swatches and footer leave no wheel room in.
+export const HEIGHT_AROUND_WHEEL = 500;
+
+export const TILE = { minWidth: 58, gap: 4, height: 136 };

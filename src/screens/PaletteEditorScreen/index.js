@@ -1,0 +1,64 @@
+// The Palette Editor: the source's own controls, the swatches, then the name and tags.
+import { useLayoutEffect } from 'react';
+import { ActionButton } from '../../components/ActionButton';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Page } from '../../components/Page';
+import { SOURCE_LABELS } from '../../constants/labels';
+import { SPACE } from '../../constants/metrics';
+import { nameOf } from '../../utils/draft/convert';
+import { canRegenerate, regenerate } from '../../utils/draft/edits';
+import { GrayNotice } from './components/GrayNotice';
+import { HarmonyStage } from './components/HarmonyStage';
+import { HarmonyTuning } from './components/HarmonyTuning';
+import { NameAndTags } from './components/NameAndTags';
+import { Readability } from './components/Readability';
+import { ScaleControls } from './components/ScaleControls';
+import { Swatches } from './components/Swatches';
+import { UndoButtons } from './components/UndoButtons';
+import { usePaletteEditor } from './usePaletteEditor';
+
+export function PaletteEditorScreen({ navigation, route }) {
+  const editor = usePaletteEditor(route.params);
+  const { draft, actions, canUndo, canRedo, problem } = editor;
+  const { source } = draft;
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title: SOURCE_LABELS[source],
+      headerRight: () => <UndoButtons canUndo={canUndo} canRedo={canRedo} actions={actions} />,
+    });
+  }, [navigation, source, canUndo, canRedo, actions]);
+
+  const footer = (
+    <>
+      <ActionButton
+        label="Regenerate"
+        icon="shuffle-variant"
+        grow
+        disabled={!canRegenerate(draft)}
+        onPress={() => actions.edit(regenerate, Math.random)}
+      />
+      <ActionButton
+        label="Save"
+        kind="primary"
+        grow
+        loading={editor.isSaving}
+        disabled={Boolean(problem)}
+        onPress={editor.save}
+      />
+    </>
+  );
+
+  return (
+    <Page actions={footer} problem={problem ?? editor.failure} gap={SPACE.md}>
+      {source === 'harmony' && <HarmonyStage draft={draft} actions={actions} />}
+      <Swatches draft={draft} actions={actions} />
+      {source === 'harmony' && <GrayNotice draft={editor.restingDraft} actions={actions} />}
+      {source === 'mono' && <ScaleControls draft={draft} actions={actions} />}
+      <Readability draft={draft} actions={actions} />
+      {source === 'harmony' && <HarmonyTuning draft={draft} actions={actions} />}
+      <NameAndTags name={nameOf(draft)} tags={draft.tags} actions={actions} />
+      <ConfirmDialog {...editor.discardDialog} />
+    </Page>
+  );
+}
