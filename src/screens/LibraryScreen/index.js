@@ -1,0 +1,85 @@
+// The Library: search, sort and tags over the palettes in the chosen view.
+import { useCallback, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CardList } from '../../components/CardList';
+import { EmptyState } from '../../components/EmptyState';
+import { Segmented } from '../../components/Segmented';
+import { WhenLoaded } from '../../components/WhenLoaded';
+import { VIEW_LABELS } from '../../constants/labels';
+import { SPACE } from '../../constants/metrics';
+import { useColumnWidth } from '../../hooks/useColumnWidth';
+import { Filters } from './components/Filters';
+import { PaletteCard } from './components/PaletteCard';
+import { MIN_CARD_WIDTH } from './constants';
+import { useLibrary } from './useLibrary';
+
+function Library({ navigation }) {
+  const { isEmpty, shown, view, setView, query, filters, clearFilters } = useLibrary();
+  const width = useColumnWidth();
+  const list = useRef(null);
+  const onCreate = () => navigation.navigate('Create');
+  const onOpen = useCallback((id) => navigation.navigate('PaletteDetail', { id, view }), [navigation, view]);
+  const renderCard = useCallback(
+    (palette, cardWidth) => <PaletteCard palette={palette} view={view} width={cardWidth} onOpen={onOpen} />,
+    [view, onOpen],
+  );
+
+  // Another search or order starts at the top, and so does a new first palette.
+  const firstId = shown[0]?.id;
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, filters.tagKey, filters.sort, firstId]);
+
+  if (isEmpty) {
+    const message = 'Start from a brand color, a photo or a lucky draw.';
+    return (
+      <EmptyState
+        icon="palette-swatch-outline"
+        title="No palettes yet"
+        message={message}
+        actionLabel="Create"
+        onAction={onCreate}
+      />
+    );
+  }
+  return (
+    <View style={styles.screen}>
+      <View style={[styles.controls, { width }]}>
+        <Segmented label="View" options={VIEW_LABELS} value={view} onChange={setView} />
+        <Filters {...filters} />
+      </View>
+      {shown.length ? (
+        <CardList
+          key={view}
+          ref={list}
+          records={shown}
+          columns={Math.max(1, Math.floor(width / MIN_CARD_WIDTH[view]))}
+          renderCard={renderCard}
+          addLabel="Create"
+          onAdd={onCreate}
+        />
+      ) : (
+        <EmptyState
+          icon="magnify"
+          title="No matches"
+          message="No palette has that name or tag."
+          actionLabel="Clear search"
+          onAction={clearFilters}
+        />
+      )}
+    </View>
+  );
+}
+
+export function LibraryScreen({ navigation }) {
+  return (
+    <WhenLoaded collection="palettes">
+      <Library navigation={navigation} />
+    </WhenLoaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  controls: { alignSelf: 'center', gap: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+});

@@ -1,0 +1,61 @@
+// A saved palette and what can be done with it.
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { MESSAGES } from '../../constants/messages';
+import { useCollection, useStore } from '../../contexts/DataContext';
+import { useToast } from '../../contexts/ToastContext';
+import { useCopy } from '../../hooks/useCopy';
+import { useRecord } from '../../hooks/useRecord';
+import { useTask } from '../../hooks/useTask';
+import { shareMessage } from '../../services/device/share';
+import { shareTextOf } from '../../utils/exporters';
+import { countOf } from '../../utils/text';
+
+function deleteWarning(kits) {
+  if (!kits.length) return 'This cannot be undone.';
+  const names = kits.map((kit) => `• ${kit.name}`).join('\n');
+  return `It is linked to ${countOf(kits.length, 'brand kit')}:\n${names}\n\nKits keep their colors. This cannot be undone.`;
+}
+
+export function usePaletteDetail(id) {
+  const navigation = useNavigation();
+  const store = useStore();
+  const palette = useRecord('palettes', id);
+  const kits = useCollection('kits').data;
+  const toast = useToast();
+  const copy = useCopy();
+  const { run } = useTask();
+  const [isAsking, setAsking] = useState(false);
+
+  async function duplicate() {
+    navigation.setParams({ id: await store.duplicatePalette(id) });
+    toast('Duplicated. This is the copy.');
+  }
+
+  async function share() {
+    const text = shareTextOf(palette);
+    if (!(await shareMessage(text))) await copy(text, 'the name and colors');
+  }
+
+  async function remove() {
+    setAsking(false);
+    await store.deletePalette(id);
+    navigation.goBack();
+  }
+
+  return {
+    palette,
+    duplicate: () => run(duplicate, { name: 'duplicate', once: true }),
+    toggleFavorite: () => run(() => store.setFavorite(id, !palette.favorite)),
+    share: () => run(share, { failure: MESSAGES.shareFailed }),
+    askToDelete: () => setAsking(true),
+    deleteDialog: {
+      visible: isAsking,
+      title: `Delete “${palette.name}”?`,
+      message: deleteWarning(kits.filter((kit) => kit.paletteId === id)),
+      confirmLabel: 'Delete',
+      onCancel: () => setAsking(false),
+      onConfirm: () => run(remove, { failure: MESSAGES.deleteFailed }),
+    },
+  };
+}
