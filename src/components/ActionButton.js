@@ -1,11 +1,11 @@
 // A wide, rounded button. The primary one is filled with the accent.
 import { StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
-import { RADIUS, TOUCH } from '../constants/metrics';
+import { RADIUS, SPACE, TOUCH } from '../constants/metrics';
 
 const MODES = { primary: 'contained', secondary: 'contained-tonal', quiet: 'text' };
 
-export function ActionButton({ label, kind = 'secondary', grow, ...rest }) {
+export function ActionButton({ label, kind = 'secondary', grow, compact, ...rest }) {
   return (
     <Button
       mode={MODES[kind]}
@@ -13,7 +13,7 @@ export function ActionButton({ label, kind = 'secondary', grow, ...rest }) {
       maxFontSizeMultiplier={1.4}
       style={[styles.button, grow && styles.grow]}
       contentStyle={styles.content}
-      labelStyle={styles.label}
+      labelStyle={[styles.label, compact && styles.compact]}
       {...rest}
     >
       {label}
@@ -23,7 +23,8 @@ export function ActionButton({ label, kind = 'secondary', grow, ...rest }) {
 
 const styles = StyleSheet.create({
   button: { borderRadius: RADIUS.round },
-  grow: { flexGrow: 1, flexBasis: 'auto', minWidth: '40%' },
+  grow: { flexGrow: 1, flexBasis: 'auto', minWidth: '45%' },
   content: { minHeight: TOUCH },
   label: { fontSize: 15, fontWeight: '600' },
+  compact: { marginHorizontal: SPACE.lg, fontSize: 14 },
 });

@@ -39,6 +39,6 @@ export function ColorChoice({ label, hexes, value, onChange }) {
 const useStyles = themedStyles((theme) => ({
   group: { gap: SPACE.xs },
   caption: { ...ROW, justifyContent: 'space-between' },
-  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
   choice: { ...CENTERED, ...edgeOf(theme), width: TOUCH, height: TOUCH, borderRadius: RADIUS.control },
 }));

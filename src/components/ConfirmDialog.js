@@ -1,5 +1,5 @@
 // Asks before something that cannot be undone. The Modal around it holds focus and takes Back and Escape.
-import { Modal, ScrollView } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { RADIUS, SPACE } from '../constants/metrics';
 import { themedStyles } from '../hooks/themedStyles';
@@ -19,10 +19,10 @@ export function ConfirmDialog({ visible, title, message, cancelLabel = 'Cancel',
           </AppText>
           <AppText tone="muted">{message}</AppText>
         </ScrollView>
-        <Dialog.Actions style={styles.actions}>
+        <View style={styles.actions}>
           <ActionButton label={cancelLabel} grow onPress={onCancel} />
           <ActionButton label={confirmLabel} kind="primary" grow onPress={onConfirm} />
-        </Dialog.Actions>
+        </View>
       </Dialog>
     </Modal>
   );
@@ -31,6 +31,6 @@ export function ConfirmDialog({ visible, title, message, cancelLabel = 'Cancel',
 const useStyles = themedStyles((theme) => ({
   dialog: { ...cardOf(theme), alignSelf: 'center', width: '88%', maxWidth: 400, borderRadius: RADIUS.card + 5 },
   words: { maxHeight: 320 },
-  wordsContent: { gap: SPACE.sm, padding: SPACE.xl, paddingTop: SPACE.xs },
-  actions: { flexWrap: 'wrap', gap: SPACE.sm },
+  wordsContent: { gap: SPACE.sm, paddingHorizontal: SPACE.xl, paddingBottom: SPACE.xl },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, padding: SPACE.lg, paddingTop: 0 },
 }));

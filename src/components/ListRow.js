@@ -6,11 +6,14 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ROW } from './surfaces';
 import { Tap } from './Tap';
+import { Toggle } from './Toggle';
 
-function endIconOf(role, checked) {
-  if (role === 'radio') return checked ? 'radiobox-marked' : 'radiobox-blank';
-  if (role === 'switch') return checked ? 'toggle-switch' : 'toggle-switch-off-outline';
-  return 'chevron-right';
+function Ending({ role, checked, busy }) {
+  if (busy) return <ActivityIndicator size={22} aria-label="Working" />;
+  if (role === 'switch') return <Toggle isOn={checked} />;
+  if (role === 'radio')
+    return <Icon name={checked ? 'radiobox-marked' : 'radiobox-blank'} tone={checked ? 'accent' : 'muted'} />;
+  return <Icon name="chevron-right" tone="muted" />;
 }
 
 /** With `role` radio or switch, the row shows `checked`. Without `onPress` it is plain text. */
@@ -35,11 +38,7 @@ export function ListRow({ icon, leading, label, detail, value, tone, role, check
   return (
     <Tap role={role} aria-checked={checked} aria-busy={busy} onPress={onPress} style={styles.row} {...rest}>
       {content}
-      {busy ? (
-        <ActivityIndicator size={22} aria-label="Working" />
-      ) : (
-        <Icon name={endIconOf(role, checked)} size={role === 'switch' ? 40 : 22} tone={checked ? 'accent' : 'muted'} />
-      )}
+      <Ending role={role} checked={checked} busy={busy} />
     </Tap>
   );
 }

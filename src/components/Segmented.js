@@ -30,7 +30,7 @@ export const Segmented = memo(function Segmented({ label, options, value, onChan
 
 const useStyles = themedStyles((theme) => ({
   track: { flexDirection: 'row', borderRadius: RADIUS.control + 2, backgroundColor: theme.raised },
-  segment: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH, padding: 3 },
+  segment: { flex: 1, minHeight: TOUCH, padding: 3 },
   face: { ...CENTERED, flexGrow: 1, paddingHorizontal: SPACE.xs, borderRadius: RADIUS.control - 1 },
   chosen: { backgroundColor: theme.card, boxShadow: `0 0 0 1px ${theme.dark ? theme.outline : theme.line}` },
 }));

@@ -31,7 +31,7 @@ function Library({ navigation }) {
   }, [query, filters.tagKey, filters.sort, firstId]);
 
   if (isEmpty) {
-    const message = 'Start from a brand color, a photo or a lucky draw.';
+    const message = 'Start from a brand color or a photo.';
     return (
       <EmptyState
         icon="palette-swatch-outline"

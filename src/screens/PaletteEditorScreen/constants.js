@@ -20,7 +20,7 @@ export const MODE_LABELS = { shades: 'Shades', tints: 'Tints', gradient: 'Gradie
 
 export const WHEEL = { min: 232, max: 380, rim: 12, baseHandle: 38, handle: 28, reach: 32 };
 
-// The height that the header, pills, base row, one row of swatches and footer leave no wheel room in.
-export const HEIGHT_AROUND_WHEEL = 500;
+// What the header, pills, base row, one row of swatches, text sample and footer take of the screen's height.
+export const HEIGHT_AROUND_WHEEL = 548;
 
-export const TILE = { minWidth: 58, gap: 4, height: 136 };
+export const TILE = { minWidth: 58, gap: 4, height: 132, tallHeight: 260 };

@@ -11,7 +11,6 @@ import { GrayNotice } from './components/GrayNotice';
 import { HarmonyStage } from './components/HarmonyStage';
 import { HarmonyTuning } from './components/HarmonyTuning';
 import { NameAndTags } from './components/NameAndTags';
-import { Readability } from './components/Readability';
 import { ScaleControls } from './components/ScaleControls';
 import { Swatches } from './components/Swatches';
 import { UndoButtons } from './components/UndoButtons';
@@ -55,7 +54,6 @@ export function PaletteEditorScreen({ navigation, route }) {
       <Swatches draft={draft} actions={actions} />
       {source === 'harmony' && <GrayNotice draft={editor.restingDraft} actions={actions} />}
       {source === 'mono' && <ScaleControls draft={draft} actions={actions} />}
-      <Readability draft={draft} actions={actions} />
       {source === 'harmony' && <HarmonyTuning draft={draft} actions={actions} />}
       <NameAndTags name={nameOf(draft)} tags={draft.tags} actions={actions} />
       <ConfirmDialog {...editor.discardDialog} />

@@ -1,7 +1,7 @@
 // Starts a draft, opens a saved palette as one, and turns a draft into a palette's fields.
 import { HARMONY_LABELS, SOURCE_LABELS } from '../../constants/labels.js';
 import { SCALE_STEPS } from '../../constants/limits.js';
-import { hueNameOf } from '../color/describe.js';
+import { hueNameOf, isNearGray } from '../color/describe.js';
 import { parseTags } from '../records/tags.js';
 import { tidy } from '../text.js';
 import { baseOfHex } from './base.js';
@@ -46,7 +46,8 @@ export const draftOf = ({ source, name, tags, baseHex, harmonyType, recipe, colo
 export function nameOf({ name, source, base, harmonyType, mode, swatches }) {
   if (name !== null) return name;
   const kind = HARMONY_LABELS[harmonyType] ?? mode ?? (source === 'manual' ? 'palette' : SOURCE_LABELS[source]);
-  return `${hueNameOf(base?.hex ?? swatches[0].hex)} ${kind.toLowerCase()}`;
+  const lead = base ?? swatches.find(({ hex }) => !isNearGray(hex)) ?? swatches[0];
+  return `${hueNameOf(lead.hex)} ${kind.split('-')[0].toLowerCase()}`;
 }
 
 function recipeFieldsOf({ source, wheel, spread, mode, steps, endHex }) {

@@ -47,7 +47,7 @@ export function ContrastTab({ hexes }) {
       <Card padded>
         <View style={styles.ratio}>
           <AppText variant="figure" tight aria-live="polite">{`${formatRatio(ratio)}:1`}</AppText>
-          <ActionButton label="Swap" icon="swap-vertical" compact onPress={() => choose(ground, text)} />
+          <ActionButton label="Swap" icon="swap-vertical" onPress={() => choose(ground, text)} />
         </View>
         <View style={styles.verdicts}>
           {CONTRAST_LEVELS.map(({ label, minimum }) => (

@@ -37,5 +37,5 @@ const useStyles = themedStyles((theme) => ({
   },
   name: { flex: 1 },
   body: { padding: SPACE.lg },
-  code: { fontSize: 13 },
+  code: { fontSize: 12 },
 }));

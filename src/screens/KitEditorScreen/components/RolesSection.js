@@ -1,17 +1,21 @@
 // The linked palette, and which of its colors plays each role.
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ColorBar } from '../../../components/ColorBar';
 import { ColorChoice } from '../../../components/ColorChoice';
 import { ListRow } from '../../../components/ListRow';
 import { Card, Section } from '../../../components/Section';
 import { ROLE_LABELS } from '../../../constants/labels';
+import { SPACE } from '../../../constants/metrics';
 import { AA, contrastOf, formatRatio } from '../../../utils/color';
 import { hexesOf } from '../../../utils/records/palette';
 import { PalettePicker } from './PalettePicker';
+import { RoleTiles } from './RoleTiles';
 
 export function RolesSection({ editor: { kit, change, palette, palettes, link, roleChoices } }) {
   const [isPicking, setPicking] = useState(false);
+  const [role, setRole] = useState('primary');
   const { roles } = kit;
   const ratio = contrastOf(roles.text, roles.background);
   return (
@@ -26,16 +30,14 @@ export function RolesSection({ editor: { kit, change, palette, palettes, link, r
           onPress={palettes.length ? () => setPicking(true) : undefined}
         />
       </Card>
-      <Card padded>
-        {Object.entries(ROLE_LABELS).map(([role, label]) => (
-          <ColorChoice
-            key={role}
-            label={label}
-            hexes={roleChoices}
-            value={roles[role]}
-            onChange={(hex) => change({ roles: { ...roles, [role]: hex } })}
-          />
-        ))}
+      <Card padded style={styles.roles}>
+        <RoleTiles roles={roles} chosen={role} onChoose={setRole} />
+        <ColorChoice
+          label={ROLE_LABELS[role]}
+          hexes={roleChoices}
+          value={roles[role]}
+          onChange={(hex) => change({ roles: { ...roles, [role]: hex } })}
+        />
         <AppText variant="small" tone={ratio < AA ? 'accent' : 'muted'}>
           {`Text on background is ${formatRatio(ratio)}:1`}
           {ratio < AA ? ', below AA. Mockups use black or white text instead.' : '.'}
@@ -47,3 +49,5 @@ export function RolesSection({ editor: { kit, change, palette, palettes, link, r
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ roles: { padding: SPACE.md } });

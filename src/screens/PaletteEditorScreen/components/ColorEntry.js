@@ -40,4 +40,4 @@ export function ColorEntry({ label, prefix, hex, change, actions }) {
   );
 }
 
-const styles = StyleSheet.create({ stack: { gap: SPACE.xs } });
+const styles = StyleSheet.create({ stack: { gap: SPACE.sm } });

@@ -1,7 +1,10 @@
 // The harmony's finer controls: spread, hue and saturation, and which wheel it turns on.
 import { useCallback } from 'react';
-import { Section } from '../../../components/Section';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { FieldLabel } from '../../../components/Field';
 import { Segmented } from '../../../components/Segmented';
+import { SPACE } from '../../../constants/metrics';
 import { HARMONIES } from '../../../utils/color';
 import { configure } from '../../../utils/draft/edits';
 import { turnTo } from '../../../utils/draft/handles';
@@ -15,25 +18,29 @@ export function HarmonyTuning({ draft, actions }) {
   const onColor = (hsb, gesture) => actions.stroke(gesture, turnTo, hsb);
   return (
     <>
-      <Section title="Wheel" note={WHEEL_HINTS[draft.wheel]}>
+      {range && (
+        <Slider
+          label="Spread"
+          unit="°"
+          whole
+          min={range.min}
+          max={range.max}
+          value={draft.spread}
+          onChange={(spread, gesture) => actions.stroke(gesture, configure, { spread })}
+          onSettle={actions.settle}
+        />
+      )}
+      <View style={styles.wheels}>
+        <FieldLabel>Wheel</FieldLabel>
         <Segmented label="Wheel" options={WHEEL_LABELS} value={draft.wheel} onChange={onWheel} />
-      </Section>
-      <Section title="Fine-tune">
-        {range && (
-          <Slider
-            label="Spread"
-            unit="°"
-            whole
-            min={range.min}
-            max={range.max}
-            value={draft.spread}
-            onChange={(spread, gesture) => actions.stroke(gesture, configure, { spread })}
-            onSettle={actions.settle}
-          />
-        )}
-        <ChannelSlider channel="h" hsb={draft.base.hsb} onChange={onColor} onSettle={actions.settle} />
-        <ChannelSlider channel="s" hsb={draft.base.hsb} onChange={onColor} onSettle={actions.settle} />
-      </Section>
+        <AppText variant="small" tone="muted">
+          {WHEEL_HINTS[draft.wheel]}
+        </AppText>
+      </View>
+      <ChannelSlider channel="h" hsb={draft.base.hsb} onChange={onColor} onSettle={actions.settle} />
+      <ChannelSlider channel="s" hsb={draft.base.hsb} onChange={onColor} onSettle={actions.settle} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ wheels: { gap: SPACE.xs } });

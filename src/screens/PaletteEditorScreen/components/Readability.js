@@ -1,39 +1,41 @@
-// A sample of the palette's most readable pair, with a way to get one where none reaches AA.
-import { memo } from 'react';
+// A sample of the palette's most readable pair. Where none reaches AA, a tap adds neutrals that do.
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '../../../components/ActionButton';
 import { AppText } from '../../../components/AppText';
 import { ContrastSample } from '../../../components/ContrastSample';
-import { Card } from '../../../components/Section';
 import { ROW } from '../../../components/surfaces';
+import { Tap } from '../../../components/Tap';
 import { SPACE } from '../../../constants/metrics';
 import { AA, AAA, formatRatio, strongestPair } from '../../../utils/color';
 import { addNeutrals, canAddNeutrals } from '../../../utils/draft/neutrals';
 import { hexesOf } from '../../../utils/records/palette';
 
-const AddNeutrals = memo(function AddNeutrals({ actions }) {
-  return <ActionButton label="Add neutrals" compact onPress={() => actions.edit(addNeutrals)} />;
-});
-
 export function Readability({ draft, actions }) {
   const { light, dark, ratio } = strongestPair(hexesOf(draft.swatches));
-  const passes = ratio >= AA;
-  const level = ratio >= AAA ? 'AAA' : 'AA';
-  return (
-    <Card testID="readability" style={styles.card}>
+  const level = ratio >= AAA ? 'AAA' : ratio >= AA ? 'AA' : 'below AA';
+  const canMend = ratio < AA && canAddNeutrals(draft);
+  const verdict = `${formatRatio(ratio)}:1 · ${level}`;
+  const content = (
+    <>
       <ContrastSample text={dark} ground={light} />
       <View style={styles.words}>
-        <AppText variant="label">{passes ? `${formatRatio(ratio)}:1 · ${level}` : 'No pair reaches AA'}</AppText>
-        <AppText variant="small" tone="muted">
-          {passes ? `${dark} on ${light}` : `Best is ${formatRatio(ratio)}:1`}
+        <AppText variant="label" tight>
+          {verdict}
+        </AppText>
+        <AppText variant={canMend ? 'label' : 'small'} tone={canMend ? 'accent' : 'muted'} tight>
+          {canMend ? 'Add neutrals' : 'Best pair for text'}
         </AppText>
       </View>
-      {!passes && canAddNeutrals(draft) && <AddNeutrals actions={actions} />}
-    </Card>
+    </>
+  );
+  return canMend ? (
+    <Tap testID="readability" onPress={() => actions.edit(addNeutrals)} style={styles.row}>
+      {content}
+    </Tap>
+  ) : (
+    <View testID="readability" accessible style={styles.row}>
+      {content}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { ...ROW, gap: SPACE.sm, padding: SPACE.sm },
-  words: { flex: 1 },
-});
+const styles = StyleSheet.create({ row: { ...ROW, flex: 1, gap: SPACE.sm }, words: { flex: 1 } });

@@ -9,13 +9,15 @@ import { columnsFor } from '../../../utils/grid';
 import { TILE } from '../constants';
 import { SwatchTile } from './SwatchTile';
 
-function gridOf(count, width) {
+function gridOf(count, width, isAlone) {
   const columns = columnsFor(count, width + TILE.gap, TILE.minWidth);
   const rows = Math.ceil(count / columns);
   const stepX = (width + TILE.gap) / columns;
-  const stepY = TILE.height + TILE.gap;
+  const tileHeight = isAlone && rows === 1 ? TILE.tallHeight : TILE.height;
+  const stepY = tileHeight + TILE.gap;
   return {
     count,
+    tileHeight,
     tileWidth: stepX - TILE.gap,
     height: rows * stepY - TILE.gap,
     pointOf: (index) => ({ x: (index % columns) * stepX, y: Math.floor(index / columns) * stepY }),
@@ -30,7 +32,9 @@ function gridOf(count, width) {
 export function SwatchGrid({ draft, chosenKey, onOpen, actions }) {
   const width = useColumnWidth();
   const count = draft.swatches.length;
-  const grid = useMemo(() => gridOf(count, width), [count, width]);
+  // With no wheel or sliders to share the screen with, the swatches take the room.
+  const isAlone = !draft.base && draft.source !== 'manual';
+  const grid = useMemo(() => gridOf(count, width, isAlone), [count, width, isAlone]);
   const [hover, setHover] = useState(null);
   const shown = hover ? moveSwatch(draft, hover.key, hover.index).swatches : draft.swatches;
 

@@ -14,7 +14,6 @@ import { lightTap } from '../../../services/device/haptics';
 import { inkOn } from '../../../utils/color';
 import { moveSwatch, toggleLock } from '../../../utils/draft/edits';
 import { adjustable } from '../adjustable';
-import { TILE } from '../constants';
 import { useTileDrag } from '../useTileDrag';
 
 const ROOMY_WIDTH = 80;
@@ -68,7 +67,7 @@ export const SwatchTile = memo(function SwatchTile({ swatch, isBase, isChosen, o
   const caption = name.trim() || (isBase && 'Base');
   return (
     <Animated.View
-      style={[styles.frame, { width: grid.tileWidth }, isHeld && styles.held, isChosen && styles.chosen, position]}
+      style={[styles.frame, { width: grid.tileWidth, height: grid.tileHeight }, isHeld && styles.held, isChosen && styles.chosen, position]}
     >
       <View testID="swatch" style={[styles.color, { backgroundColor: hex }]}>
         <View style={styles.edge} />
@@ -86,9 +85,15 @@ export const SwatchTile = memo(function SwatchTile({ swatch, isBase, isChosen, o
           >
             {hex}
           </AppText>
-          <AppText variant="tiny" color={ink} tight style={styles.caption}>
-            {caption || ' '}
-          </AppText>
+          <View style={styles.caption}>
+            {caption ? (
+              <AppText variant="tiny" color={ink} tight>
+                {caption}
+              </AppText>
+            ) : (
+              <Icon name="pencil-outline" size={13} color={ink} />
+            )}
+          </View>
         </Tap>
         <Lock swatchKey={swatchKey} index={index} locked={locked} ink={ink} actions={actions} />
       </View>
@@ -97,13 +102,13 @@ export const SwatchTile = memo(function SwatchTile({ swatch, isBase, isChosen, o
 });
 
 const useStyles = themedStyles((theme) => ({
-  frame: { position: 'absolute', height: TILE.height, borderRadius: RADIUS.control },
+  frame: { position: 'absolute', borderRadius: RADIUS.control },
   held: { zIndex: 1, boxShadow: `0 6px 16px ${theme.scrim}` },
   chosen: { boxShadow: `0 0 0 1.5px ${theme.ground}, 0 0 0 3.5px ${theme.text}` },
   color: { flex: 1, borderRadius: RADIUS.control },
   edge: { ...FILL, ...edgeOf(theme), borderRadius: RADIUS.control, pointerEvents: 'none' },
   target: { ...CENTERED, height: TOUCH },
-  words: { ...CENTERED, flex: 1, paddingTop: 8 },
-  caption: { paddingHorizontal: 4 },
+  words: { ...CENTERED, flex: 1 },
+  caption: { justifyContent: 'center', maxWidth: '100%', height: 18, paddingHorizontal: 4 },
   lock: { ...CENTERED, width: 30, height: 30, borderRadius: RADIUS.round },
 }));

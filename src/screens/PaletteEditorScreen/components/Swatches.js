@@ -1,34 +1,24 @@
-// The swatches, the button that adds one, and the panel that edits one.
+// The swatches, how readable they are, the button that adds one, and the panel that edits one.
 import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/ActionButton';
-import { AppText } from '../../../components/AppText';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
 import { ROW } from '../../../components/surfaces';
-import { MAX_COLORS } from '../../../constants/limits';
 import { SPACE } from '../../../constants/metrics';
-import { addSwatch } from '../../../utils/draft/edits';
+import { addSwatch, canAdd } from '../../../utils/draft/edits';
+import { Readability } from './Readability';
 import { SwatchGrid } from './SwatchGrid';
 import { SwatchPanel } from './SwatchPanel';
 
-const AddRow = memo(function AddRow({ count, actions }) {
+const AddButton = memo(function AddButton({ isEnabled, actions }) {
   return (
-    <View style={styles.addRow}>
-      <AppText
-        variant="small"
-        tone="muted"
-        style={styles.count}
-      >{`${count} of ${MAX_COLORS}. Tap a hex to edit it.`}</AppText>
-      <ActionButton
-        label="Add color"
-        icon="plus"
-        kind="quiet"
-        compact
-        disabled={count >= MAX_COLORS}
-        onPress={() => actions.edit(addSwatch, Math.random)}
-      />
-    </View>
+    <ActionButton
+      label="Add color"
+      compact
+      disabled={!isEnabled}
+      onPress={() => actions.edit(addSwatch, Math.random)}
+    />
   );
 });
 
@@ -48,9 +38,12 @@ export function Swatches({ draft, actions }) {
     <SwatchPanel key={open.key} draft={draft} swatch={open} actions={actions} onDone={() => setOpenKey(null)} />
   );
   return (
-    <View>
+    <View style={styles.stack}>
       <SwatchGrid draft={draft} chosenKey={isManual ? open.key : null} onOpen={setOpenKey} actions={actions} />
-      <AddRow count={swatches.length} actions={actions} />
+      <View style={styles.below}>
+        <Readability draft={draft} actions={actions} />
+        <AddButton isEnabled={canAdd(draft)} actions={actions} />
+      </View>
       {isManual && <Section title={title}>{panel}</Section>}
       {!isManual && open && (
         <Sheet title={title} closeLabel="Done" onClose={() => setOpenKey(null)}>
@@ -64,7 +57,7 @@ export function Swatches({ draft, actions }) {
 }
 
 const styles = StyleSheet.create({
-  addRow: { ...ROW, marginTop: SPACE.xs },
-  count: { flex: 1 },
+  stack: { gap: SPACE.sm },
+  below: { ...ROW, gap: SPACE.xs },
   sheet: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs },
 });
