@@ -2,13 +2,15 @@
 import { StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 import { RADIUS, SPACE, TOUCH } from '../constants/metrics';
+import { Icon } from './Icon';
 
 const MODES = { primary: 'contained', secondary: 'contained-tonal', quiet: 'text' };
 
-export function ActionButton({ label, kind = 'secondary', grow, compact, ...rest }) {
+export function ActionButton({ label, icon, kind = 'secondary', grow, compact, ...rest }) {
   return (
     <Button
       mode={MODES[kind]}
+      icon={icon && (({ color }) => <Icon name={icon} size={18} color={color} />)}
       accessibilityLabel={label}
       maxFontSizeMultiplier={1.4}
       style={[styles.button, grow && styles.grow]}

@@ -5,6 +5,7 @@ import { View, useWindowDimensions } from 'react-native';
 import { ADD_BUTTON, RADIUS, SPACE } from '../constants/metrics';
 import { themedStyles } from '../hooks/themedStyles';
 import { useColumnWidth } from '../hooks/useColumnWidth';
+import { useListPlace } from '../hooks/useListPlace';
 import { Icon } from './Icon';
 import { CENTERED } from './surfaces';
 import { Tap } from './Tap';
@@ -16,9 +17,10 @@ const idOf = (record) => record.id;
 // Left on, the list would keep a newly saved first card just out of sight.
 const KEEP_POSITION = { disabled: true };
 
-/** `renderCard(record, width)` should keep its identity between renders. */
-export function CardList({ records, columns, renderCard, addLabel, onAdd, ref }) {
+/** `renderCard(record, width)` should keep its identity between renders. A new `order` starts the list at its top. */
+export function CardList({ records, columns, renderCard, addLabel, onAdd, order }) {
   const styles = useStyles();
+  const [isShown, placeProps] = useListPlace(`${order} ${records[0].id}`);
   const columnWidth = useColumnWidth();
   const margin = (useWindowDimensions().width - columnWidth - GAP) / 2;
   const cardWidth = (columnWidth + GAP) / columns - GAP;
@@ -28,18 +30,20 @@ export function CardList({ records, columns, renderCard, addLabel, onAdd, ref })
   );
   return (
     <View style={styles.frame}>
-      <FlashList
-        ref={ref}
-        testID="card-list"
-        data={records}
-        numColumns={columns}
-        renderItem={renderItem}
-        keyExtractor={idOf}
-        maintainVisibleContentPosition={KEEP_POSITION}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: ADD_BUTTON + SPACE.xxl }}
-      />
+      {isShown && (
+        <FlashList
+          {...placeProps}
+          testID="card-list"
+          data={records}
+          numColumns={columns}
+          renderItem={renderItem}
+          keyExtractor={idOf}
+          maintainVisibleContentPosition={KEEP_POSITION}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={{ paddingHorizontal: margin, paddingBottom: ADD_BUTTON + SPACE.xxl }}
+        />
+      )}
       <Tap aria-label={addLabel} onPress={onAdd} style={styles.add}>
         <Icon name="plus" size={30} tone="onAccent" />
       </Tap>

@@ -27,7 +27,6 @@ export function CreateScreen({ navigation }) {
           {CHOICES.map(({ source, icon, hexes, detail }) => (
             <ListRow
               key={source}
-              aria-label={SOURCE_LABELS[source]}
               label={SOURCE_LABELS[source]}
               detail={detail}
               onPress={() => open(source)}

@@ -1,5 +1,5 @@
 // The Library: search, sort and tags over the palettes in the chosen view.
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
@@ -16,19 +16,12 @@ import { useLibrary } from './useLibrary';
 function Library({ navigation }) {
   const { isEmpty, shown, view, setView, query, filters, clearFilters } = useLibrary();
   const width = useColumnWidth();
-  const list = useRef(null);
   const onCreate = () => navigation.navigate('Create');
   const onOpen = useCallback((id) => navigation.navigate('PaletteDetail', { id, view }), [navigation, view]);
   const renderCard = useCallback(
     (palette, cardWidth) => <PaletteCard palette={palette} view={view} width={cardWidth} onOpen={onOpen} />,
     [view, onOpen],
   );
-
-  // Another search or order starts at the top, and so does a new first palette.
-  const firstId = shown[0]?.id;
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, filters.tagKey, filters.sort, firstId]);
 
   if (isEmpty) {
     const message = 'Start from a brand color or a photo.';
@@ -51,7 +44,7 @@ function Library({ navigation }) {
       {shown.length ? (
         <CardList
           key={view}
-          ref={list}
+          order={[query, filters.tagKey, filters.sort].join()}
           records={shown}
           columns={Math.max(1, Math.floor(width / MIN_CARD_WIDTH[view]))}
           renderCard={renderCard}

@@ -47,7 +47,8 @@ export function PhotoScreen({ navigation }) {
   return (
     <Page actions={actions} problem={problem}>
       <Image
-        alt="The chosen photo"
+        accessible
+        aria-label="The chosen photo"
         source={{ uri: photo.uri }}
         style={[styles.photo, { width: height * photo.aspectRatio, height }]}
       />

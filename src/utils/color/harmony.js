@@ -12,6 +12,8 @@ export const HARMONIES = {
   square: { offsets: () => [0, 90, 180, 270] },
 };
 
+const USUAL_OFFSETS = new Map(Object.keys(HARMONIES).map((type) => [type, offsetsOf(type)]));
+
 /** A spread outside the rule's range is taken as the nearer end of it. */
 export function offsetsOf(type, spread) {
   const rule = HARMONIES[type];
@@ -22,6 +24,8 @@ export function offsetsOf(type, spread) {
 
 /** The harmony's hexes, base first. A `count` past the rule's size adds companions. */
 export function harmonyOf(hex, type, options) {
+  const usual = USUAL_OFFSETS.get(type);
+  if (usual && !options) return WHEELS.standard.turn(hex, usual);
   const wheel = WHEELS[options?.wheel ?? 'standard'];
   if (!wheel?.turn) throw new RangeError(`Not a wheel: ${options.wheel}`);
   const rule = wheel.turn(hex, offsetsOf(type, options?.spread));

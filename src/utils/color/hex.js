@@ -4,6 +4,10 @@ export const BLACK = '#000000';
 
 const BYTE_TEXT = Array.from({ length: 256 }, (_, byte) => byte.toString(16).toUpperCase().padStart(2, '0'));
 
+const FIRST_BYTE_TEXT = BYTE_TEXT.map((text) => `#${text}`);
+
+const IS_DIGIT = Array.from({ length: 128 }, (_, code) => /[0-9a-f]/i.test(String.fromCharCode(code)));
+
 // Zero-width marks travel with text that is copied from chats and documents.
 const PADDING = /[\s\u200B-\u200F\u2060]/;
 
@@ -37,8 +41,9 @@ export function hexProblem(text) {
 
 /** The packed value of any text that `parseHex` accepts. */
 export function pack(hex) {
-  if (hex?.length === 7 && hex[0] === '#' && hex[6] > ' ') {
-    const packed = Number(`0x${hex.slice(1)}`);
+  // Number() would overlook white space at the end, so the last character is checked apart.
+  if (hex?.length === 7 && hex[0] === '#' && IS_DIGIT[hex.charCodeAt(6)]) {
+    const packed = +('0x' + hex.slice(1));
     if (packed >= 0) return packed;
   }
   const clean = parseHex(hex);
@@ -46,15 +51,18 @@ export function pack(hex) {
   return pack(clean);
 }
 
-export const bytesToHex = (r, g, b) => `#${BYTE_TEXT[r]}${BYTE_TEXT[g]}${BYTE_TEXT[b]}`;
+export const bytesToHex = (r, g, b) => FIRST_BYTE_TEXT[r] + BYTE_TEXT[g] + BYTE_TEXT[b];
 
 export const packedToHex = (packed) => bytesToHex(packed >> 16, (packed >> 8) & 255, packed & 255);
 
 // The margin lets a half that floating point left just short still round up.
-const toByte = (value) => (value <= 0 ? 0 : value >= 255 ? 255 : (value + 0.500000001) | 0);
+const HALF = 0.500000001;
 
 /** Rounds channels of 0–255 half up, and clips them. */
-export const rgbToHex = (r, g, b) => bytesToHex(toByte(r), toByte(g), toByte(b));
+export const rgbToHex = (r, g, b) =>
+  FIRST_BYTE_TEXT[r <= 0 ? 0 : r >= 255 ? 255 : (r + HALF) | 0] +
+  BYTE_TEXT[g <= 0 ? 0 : g >= 255 ? 255 : (g + HALF) | 0] +
+  BYTE_TEXT[b <= 0 ? 0 : b >= 255 ? 255 : (b + HALF) | 0];
 
 export function hexToRgb(hex) {
   const packed = pack(hex);

@@ -1,5 +1,5 @@
 // The three color wheels: where a color sits on each, and how each turns a color.
-import { pack, packedToHex, rgbToHex } from './hex.js';
+import { bytesToHex, pack, packedToHex } from './hex.js';
 import { fromHexagon, toHexagon, wrapDegrees } from './hexagon.js';
 import { fromHsb } from './hsb.js';
 import { hexToOklch, oklchHueOf, oklchToHex } from './oklab.js';
@@ -14,19 +14,26 @@ function remap(value, from, to, scale) {
   return to[stop] * scale + ((value - from[stop] * scale) * (to[stop + 1] - to[stop])) / (from[stop + 1] - from[stop]);
 }
 
-/** A wheel that keeps HSL saturation and lightness. */
+/** A wheel that keeps HSL saturation and lightness. With no mappings, its angle is the hue. */
 function hexagonWheel(toAngle, toHue) {
   return {
-    angleOf: ({ h }) => toAngle(h, 1),
-    hueAt: (angle) => toHue(wrapDegrees(angle), 1),
+    angleOf: ({ h }) => toAngle?.(h, 1) ?? h,
+    hueAt: (angle) => toHue?.(wrapDegrees(angle), 1) ?? wrapDegrees(angle),
     turn(hex, offsets) {
       const packed = pack(hex);
-      const { low, span, arc } = toHexagon(packed);
-      const start = toAngle(arc, span);
-      const hexes = [packedToHex(packed)];
-      for (let index = 1; index < offsets.length; index++) {
-        const angle = (start + (offsets[index] + 360) * span) % (360 * span || 1);
-        hexes.push(fromHexagon(low, span, toHue(angle, span), rgbToHex));
+      const { low, span, arc: start } = toHexagon(packed);
+      const circle = 360 * span || 1;
+      const from = circle + (toAngle ? toAngle(start, span) : start);
+      const hexes = offsets.slice();
+      hexes[0] = packedToHex(packed);
+      for (let index = hexes.length - 1; index > 0; index--) {
+        const angle = (from + offsets[index] * span) % circle;
+        const arc = toHue ? toHue(angle, span) : angle;
+        // A channel step is 60 of arc. Half a step rounds toward the larger channel value, which lies
+        // ahead in the sixths where the middle channel rises.
+        const past = arc % 60;
+        const roundsAhead = past > 30 || (past === 30 && arc % (120 * span) < 60 * span);
+        hexes[index] = fromHexagon(low, span, arc - past + (roundsAhead ? 60 : 0), bytesToHex);
       }
       return hexes;
     },
@@ -56,14 +63,12 @@ const perceptualWheel = {
   },
 };
 
-const same = (value) => value;
-
 /**
  * `angleOf(hsb)` is a color's angle, and `hueAt(angle, s, b)` the HSB hue found there.
  * `turn(hex, offsets)` gives the color at each offset in degrees; the first offset is 0.
  */
 export const WHEELS = {
-  standard: hexagonWheel(same, same),
+  standard: hexagonWheel(),
   painter: hexagonWheel(
     (hue, scale) => remap(hue, PAINTER_HUES, PAINTER_ANGLES, scale),
     (angle, scale) => remap(angle, PAINTER_ANGLES, PAINTER_HUES, scale),

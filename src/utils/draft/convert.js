@@ -2,6 +2,7 @@
 import { HARMONY_LABELS, SOURCE_LABELS } from '../../constants/labels.js';
 import { SCALE_STEPS } from '../../constants/limits.js';
 import { hueNameOf, isNearGray } from '../color/describe.js';
+import { hexToHsl } from '../color/hsl.js';
 import { parseTags } from '../records/tags.js';
 import { tidy } from '../text.js';
 import { baseOfHex } from './base.js';
@@ -21,11 +22,19 @@ const swatchesOf = (colors) =>
     newSwatch([], { key, hex, locked, edited, weight, slot, name: name ?? '' }),
   );
 
+/** Makes the draft a monochromatic scale on its base. Its swatches become the steps, with their locks and names. */
+export function toScale(draft) {
+  const swatches = draft.swatches.map((swatch, slot) => ({ ...swatch, slot, edited: false }));
+  const mode = hexToHsl(draft.base.hex).l < 50 ? 'tints' : 'shades';
+  const scale = { ...draft, source: 'mono', harmonyType: null, mode, endHex: NAVY, swatches };
+  return setSteps(scale, Math.max(SCALE_STEPS.initial, swatches.length));
+}
+
 export function newDraft({ source, baseHex = CORAL, colors }, random) {
   const draft = { ...BLANK, source };
   const base = baseOfHex(baseHex);
   if (source === 'harmony') return setHarmonyType({ ...draft, base, wheel: 'standard' }, 'complementary');
-  if (source === 'mono') return setSteps({ ...draft, base, mode: 'shades', endHex: NAVY }, SCALE_STEPS.initial);
+  if (source === 'mono') return toScale({ ...draft, base });
   if (source === 'photo') return { ...draft, swatches: swatchesOf(colors) };
   if (source === 'manual') return { ...draft, swatches: swatchesOf([{ hex: CORAL }, { hex: NAVY }]) };
   return Array.from({ length: PRESET_SIZE }).reduce((grown) => addSwatch(grown, random), draft);

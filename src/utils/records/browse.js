@@ -1,4 +1,5 @@
 // Searching, filtering and sorting the library.
+import sortBy from 'lodash/sortBy.js';
 import { searchForm } from '../text.js';
 import { tagKeyOf } from './tags.js';
 
@@ -43,5 +44,8 @@ export function tagsIn(palettes) {
     const key = tagKeyOf(label);
     if (!labels.has(key)) labels.set(key, label);
   }
-  return Array.from(labels, ([key, label]) => ({ key, label })).sort((one, other) => byCode(one.key, other.key));
+  return sortBy(
+    Array.from(labels, ([key, label]) => ({ key, label })),
+    ({ key }) => searchForm(key),
+  );
 }

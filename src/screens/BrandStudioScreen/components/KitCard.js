@@ -15,7 +15,7 @@ export function KitCard({ kit, onOpen, onMenu }) {
   const ink = readableOn(primary, [background, text]);
   return (
     <Card testID="kit-card">
-      <Tap aria-label={kit.name} onPress={onOpen} style={styles.open}>
+      <Tap onPress={onOpen} style={styles.open}>
         <ColorFrame>
           <View style={[styles.face, { backgroundColor: primary }]}>
             <AppText variant="figure" color={ink} tight>

@@ -62,10 +62,14 @@ export const PaletteCard = memo(function PaletteCard({ palette, view, width, onO
   const title = (
     <View style={styles.title}>
       <View style={ROW}>
-        <AppText variant={isCompact ? 'label' : 'heading'} numberOfLines={1} style={styles.name}>
+        <AppText testID="card-name" variant={isCompact ? 'label' : 'heading'} numberOfLines={1} style={styles.name}>
           {name}
         </AppText>
-        {favorite && <Icon name="heart" size={isCompact ? 14 : 18} tone="accent" />}
+        {favorite && (
+          <View role="img" aria-label="Favorite">
+            <Icon name="heart" size={isCompact ? 14 : 18} tone="accent" />
+          </View>
+        )}
       </View>
       {!isCompact && (
         <AppText variant="small" tone="muted" numberOfLines={1}>
@@ -76,11 +80,7 @@ export const PaletteCard = memo(function PaletteCard({ palette, view, width, onO
   );
   return (
     <Card testID="palette-card">
-      <Tap
-        aria-label={favorite ? `${name}, favorite` : name}
-        onPress={() => onOpen(id)}
-        style={[styles.open, view === 'card' && styles.openAboveHexes]}
-      >
+      <Tap onPress={() => onOpen(id)} style={[styles.open, view === 'card' && styles.openAboveHexes]}>
         {view === 'card' && title}
         <Colors palette={palette} view={view} width={inner} columns={columns} />
         {view !== 'card' && title}

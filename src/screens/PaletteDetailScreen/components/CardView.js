@@ -19,11 +19,7 @@ export function CardView({ colors, onHarmony }) {
         const lines = valueLinesOf(hex);
         return (
           <View key={index} style={[ROW, { backgroundColor: hex }]}>
-            <Tap
-              aria-label={[`Copy ${hex}`, name, ...lines].filter(Boolean).join(', ')}
-              onPress={() => copy(hex)}
-              style={styles.values}
-            >
+            <Tap accessibilityHint="Copies the hex" onPress={() => copy(hex)} style={styles.values}>
               {name ? (
                 <AppText variant="label" color={ink}>
                   {name}

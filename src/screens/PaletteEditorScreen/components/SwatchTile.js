@@ -67,7 +67,13 @@ export const SwatchTile = memo(function SwatchTile({ swatch, isBase, isChosen, o
   const caption = name.trim() || (isBase && 'Base');
   return (
     <Animated.View
-      style={[styles.frame, { width: grid.tileWidth, height: grid.tileHeight }, isHeld && styles.held, isChosen && styles.chosen, position]}
+      style={[
+        styles.frame,
+        { width: grid.tileWidth, height: grid.tileHeight },
+        isHeld && styles.held,
+        isChosen && styles.chosen,
+        position,
+      ]}
     >
       <View testID="swatch" style={[styles.color, { backgroundColor: hex }]}>
         <View style={styles.edge} />

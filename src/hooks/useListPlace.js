@@ -1,0 +1,29 @@
+// Keeps a list's place while another screen covers it, and returns to the top when its `order` changes.
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
+
+// A browser lays a covered screen out at no size, which scrambles the list's measurements.
+// There the list is taken down while covered, and put back at the card that was first in view.
+const IS_REMOUNTED = Platform.OS === 'web';
+
+/** Gives whether to render the list, and the props to give it. */
+export function useListPlace(order) {
+  const list = useRef(null);
+  const place = useRef(null);
+  const isShown = useIsFocused() || !IS_REMOUNTED;
+  const [left, setLeft] = useState(null);
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [order]);
+
+  useEffect(() => () => setLeft(place.current), [isShown]);
+
+  function onScroll() {
+    place.current = { order, index: list.current?.getFirstVisibleIndex() };
+  }
+
+  const initialScrollIndex = (left?.order === order && left.index) || undefined;
+  return [isShown, IS_REMOUNTED ? { ref: list, onScroll, initialScrollIndex } : { ref: list }];
+}
