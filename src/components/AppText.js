@@ -1,11 +1,20 @@
 // Text in one of the app's few styles.
+import { memo } from 'react';
 import { Text } from 'react-native';
 import { TIGHT_TEXT_SCALE } from '../constants/metrics';
 import { themedStyles } from '../hooks/themedStyles';
 import { MONOSPACE } from './surfaces';
 
 /** `tone` is a theme color. `tight` is for text in a box of fixed size: one line, and limited growth. */
-export function AppText({ variant = 'body', tone = 'text', color, centered, tight, style, ...rest }) {
+export const AppText = memo(function AppText({
+  variant = 'body',
+  tone = 'text',
+  color,
+  centered,
+  tight,
+  style,
+  ...rest
+}) {
   const styles = useStyles();
   return (
     <Text
@@ -15,7 +24,7 @@ export function AppText({ variant = 'body', tone = 'text', color, centered, tigh
       {...rest}
     />
   );
-}
+});
 
 const useStyles = themedStyles((theme) => ({
   figure: { fontSize: 40, lineHeight: 48, fontWeight: '700', fontVariant: ['tabular-nums'] },

@@ -1,4 +1,5 @@
 // A text field with its label above and its error below.
+import { memo } from 'react';
 import { TextInput, View } from 'react-native';
 import { RADIUS, SPACE, TOUCH } from '../constants/metrics';
 import { useTheme } from '../contexts/ThemeContext';
@@ -23,13 +24,13 @@ export function Input({ label, invalid, style, ...rest }) {
   );
 }
 
-export function FieldLabel({ children }) {
+export const FieldLabel = memo(function FieldLabel({ children }) {
   return (
     <AppText variant="label" tone="muted" tight aria-hidden>
       {children}
     </AppText>
   );
-}
+});
 
 export function Field({ label, problem, ...rest }) {
   const styles = useStyles();

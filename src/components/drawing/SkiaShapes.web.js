@@ -7,6 +7,9 @@ import { paintShapes } from './paintShapes';
 
 const CLEAR = new Float32Array(4);
 
+// Painting in memory costs by the pixel, and these shapes gain nothing visible past this density.
+const MAX_DENSITY = 2;
+
 function rasterize(shapes, scale, width, height) {
   const surface = Skia.Surface.Make(width, height);
   const canvas = surface.getCanvas();
@@ -25,7 +28,7 @@ function rasterize(shapes, scale, width, height) {
 
 export const SkiaShapes = memo(function SkiaShapes({ drawing }) {
   const element = useRef(null);
-  const scale = PixelRatio.get();
+  const scale = Math.min(MAX_DENSITY, PixelRatio.get());
   const width = Math.round(drawing.width * scale);
   const height = Math.round(drawing.height * scale);
 

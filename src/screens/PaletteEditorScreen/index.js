@@ -1,12 +1,12 @@
 // The Palette Editor: the source's own controls, the swatches, then the name and tags.
 import { useLayoutEffect } from 'react';
-import { ActionButton } from '../../components/ActionButton';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Page } from '../../components/Page';
 import { SOURCE_LABELS } from '../../constants/labels';
 import { SPACE } from '../../constants/metrics';
 import { nameOf } from '../../utils/draft/convert';
-import { canRegenerate, regenerate } from '../../utils/draft/edits';
+import { canRegenerate } from '../../utils/draft/edits';
+import { Footer } from './components/Footer';
 import { GrayNotice } from './components/GrayNotice';
 import { HarmonyStage } from './components/HarmonyStage';
 import { HarmonyTuning } from './components/HarmonyTuning';
@@ -15,6 +15,7 @@ import { ScaleControls } from './components/ScaleControls';
 import { Swatches } from './components/Swatches';
 import { UndoButtons } from './components/UndoButtons';
 import { usePaletteEditor } from './usePaletteEditor';
+import { useStableHandlers } from './useStableHandlers';
 
 export function PaletteEditorScreen({ navigation, route }) {
   const editor = usePaletteEditor(route.params);
@@ -28,24 +29,15 @@ export function PaletteEditorScreen({ navigation, route }) {
     });
   }, [navigation, source, canUndo, canRedo, actions]);
 
+  const { save } = useStableHandlers({ save: editor.save });
   const footer = (
-    <>
-      <ActionButton
-        label="Regenerate"
-        icon="shuffle-variant"
-        grow
-        disabled={!canRegenerate(draft)}
-        onPress={() => actions.edit(regenerate, Math.random)}
-      />
-      <ActionButton
-        label="Save"
-        kind="primary"
-        grow
-        loading={editor.isSaving}
-        disabled={Boolean(problem)}
-        onPress={editor.save}
-      />
-    </>
+    <Footer
+      canRegenerate={canRegenerate(draft)}
+      canSave={!problem}
+      isSaving={editor.isSaving}
+      onSave={save}
+      actions={actions}
+    />
   );
 
   return (

@@ -2,7 +2,7 @@
 import { useEffect, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useDrag } from './useDrag';
+import { useDrag } from './useStableHandlers';
 
 const GLIDE = { duration: 160 };
 

@@ -7,7 +7,7 @@ import { lightTap } from '../../services/device/haptics';
 import { moveAlone, placeBase, turnBy } from '../../utils/draft/handles';
 import { placeOf, pointOf } from '../../utils/drawing/wheel';
 import { WHEEL } from './constants';
-import { useDrag } from './useDrag';
+import { useDrag } from './useStableHandlers';
 
 const GESTURE = 'drag wheel';
 

@@ -1,15 +1,16 @@
 // A slider with a number field. It takes sideways drags and taps, and lets the page scroll through it.
 import { LinearGradient } from 'expo-linear-gradient';
 import clamp from 'lodash/clamp';
-import { useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { FieldLabel, Input } from '../../../components/Field';
+import { FILL } from '../../../components/surfaces';
 import { FIXED_COLORS } from '../../../config/themes';
 import { RADIUS, SPACE, TOUCH } from '../../../constants/metrics';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { adjustable } from '../adjustable';
-import { useDrag } from '../useDrag';
+import { useStableHandlers } from '../useStableHandlers';
 import { useTypedText } from '../useTypedText';
 
 const THUMB = 26;
@@ -34,7 +35,25 @@ const buildGesture = (on) =>
       }),
   );
 
-function NumberField({ label, value, min, max, onChange, onSettle }) {
+const Track = memo(function Track({ colors }) {
+  const styles = useStyles();
+  return colors ? (
+    <LinearGradient colors={colors.split(',')} start={LEFT} end={RIGHT} style={styles.track} />
+  ) : (
+    <View style={styles.track} />
+  );
+});
+
+const TouchLayer = memo(function TouchLayer({ on }) {
+  const gesture = useMemo(() => buildGesture(on), [on]);
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View style={FILL} onLayout={on.measure} />
+    </GestureDetector>
+  );
+});
+
+const NumberField = memo(function NumberField({ label, value, min, max, onChange, onSettle }) {
   const styles = useStyles();
   const [typed, type, forget] = useTypedText(value);
   const gesture = `${label} value`;
@@ -60,7 +79,7 @@ function NumberField({ label, value, min, max, onChange, onSettle }) {
       style={styles.number}
     />
   );
-}
+});
 
 /** `onChange(value, gesture)` is followed by `onSettle(gesture)` when the drag or the typing ends. */
 export function Slider({ label, unit, value, min = 0, max, whole, track, thumb, onChange, onSettle }) {
@@ -74,7 +93,9 @@ export function Slider({ label, unit, value, min = 0, max, whole, track, thumb, 
     return next;
   }
 
-  const gesture = useDrag(buildGesture, {
+  const on = useStableHandlers({
+    change,
+    measure: ({ nativeEvent }) => setLength(nativeEvent.layout.width - THUMB),
     slide: (x) => change(min + ((max - min) * (x - THUMB / 2)) / length, drag),
     release: () => onSettle(drag),
   });
@@ -85,28 +106,22 @@ export function Slider({ label, unit, value, min = 0, max, whole, track, thumb, 
     <View style={styles.row}>
       <View style={styles.main}>
         <FieldLabel>{label}</FieldLabel>
-        <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          {...adjustable({ label, min, max, now, text: `${now}${unit}`, swipeSteps: 5, onStep })}
+          style={styles.target}
+        >
+          <Track colors={track?.join()} />
           <View
-            {...adjustable({ label, min, max, now, text: `${now}${unit}`, swipeSteps: 5, onStep })}
-            onLayout={({ nativeEvent }) => setLength(nativeEvent.layout.width - THUMB)}
-            style={styles.target}
-          >
-            {track ? (
-              <LinearGradient colors={track} start={LEFT} end={RIGHT} style={styles.track} />
-            ) : (
-              <View style={styles.track} />
-            )}
-            <View
-              style={[
-                styles.thumb,
-                thumb && { backgroundColor: thumb },
-                { transform: [{ translateX: (length * (value - min)) / (max - min) }] },
-              ]}
-            />
-          </View>
-        </GestureDetector>
+            style={[
+              styles.thumb,
+              thumb && { backgroundColor: thumb },
+              { transform: [{ translateX: (length * (value - min)) / (max - min) }] },
+            ]}
+          />
+          <TouchLayer on={on} />
+        </View>
       </View>
-      <NumberField label={label} value={value} min={min} max={max} onChange={change} onSettle={onSettle} />
+      <NumberField label={label} value={value} min={min} max={max} onChange={on.change} onSettle={onSettle} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 // One swatch: a drag handle, its hex (which opens the panel) and its lock.
-// The frame and the controls are apart from the color, so that a drag on the wheel redraws little.
-import { memo } from 'react';
+// A drag on the wheel recolors twelve of these each frame, so only the fill and the hex read the color.
+import { createContext, memo, use } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -18,68 +18,51 @@ import { useTileDrag } from '../useTileDrag';
 
 const ROOMY_WIDTH = 80;
 
-const Grip = memo(function Grip({ swatchKey, index, count, ink, gesture, actions }) {
+const HexContext = createContext(null);
+
+function Fill({ children }) {
   const styles = useStyles();
-  const access = adjustable({
+  return (
+    <View testID="swatch" style={[styles.fill, { backgroundColor: use(HexContext) }]}>
+      {children}
+    </View>
+  );
+}
+
+const Hex = () => use(HexContext);
+
+const Frame = memo(function Frame({ caption, locked, ink, isChosen, onOpen, actions, ...placing }) {
+  const styles = useStyles();
+  const { swatchKey, index, grid } = placing;
+  const { gesture, position, isHeld } = useTileDrag(placing);
+  const grip = adjustable({
     label: `Reorder color ${index + 1}`,
     min: 1,
-    max: count,
+    max: grid.count,
     now: index + 1,
-    text: `Position ${index + 1} of ${count}`,
+    text: `Position ${index + 1} of ${grid.count}`,
     onStep: (steps) => actions.stroke(null, moveSwatch, swatchKey, index + steps),
   });
-  return (
-    <GestureDetector gesture={gesture}>
-      <View {...access} style={styles.target}>
-        <Icon name="drag-horizontal" color={ink} />
-      </View>
-    </GestureDetector>
-  );
-});
 
-const Lock = memo(function Lock({ swatchKey, index, locked, ink, actions }) {
-  const styles = useStyles();
-  function onPress() {
+  function onLock() {
     lightTap();
     actions.edit(toggleLock, swatchKey);
   }
-  return (
-    <Tap
-      role="switch"
-      aria-label={`Lock color ${index + 1}`}
-      aria-checked={locked}
-      onPress={onPress}
-      style={styles.target}
-    >
-      <View style={[styles.lock, locked && { backgroundColor: ink }]}>
-        <Icon name={locked ? 'lock' : 'lock-open-variant-outline'} size={18} color={locked ? inkOn(ink) : ink} />
-      </View>
-    </Tap>
-  );
-});
 
-export const SwatchTile = memo(function SwatchTile({ swatch, isBase, isChosen, onOpen, actions, ...placing }) {
-  const styles = useStyles();
-  const { key: swatchKey, hex, name, locked } = swatch;
-  const { index, grid } = placing;
-  const { gesture, position, isHeld } = useTileDrag({ swatchKey, ...placing });
-  const ink = inkOn(hex);
-  const caption = name.trim() || (isBase && 'Base');
+  const size = { width: grid.tileWidth, height: grid.tileHeight };
   return (
-    <Animated.View
-      style={[
-        styles.frame,
-        { width: grid.tileWidth, height: grid.tileHeight },
-        isHeld && styles.held,
-        isChosen && styles.chosen,
-        position,
-      ]}
-    >
-      <View testID="swatch" style={[styles.color, { backgroundColor: hex }]}>
+    <Animated.View style={[styles.frame, size, isHeld && styles.held, isChosen && styles.chosen, position]}>
+      <Fill>
         <View style={styles.edge} />
-        <Grip swatchKey={swatchKey} index={index} count={grid.count} ink={ink} gesture={gesture} actions={actions} />
+        <GestureDetector gesture={gesture}>
+          <View {...grip} style={styles.target}>
+            <Icon name="drag-horizontal" color={ink} />
+          </View>
+        </GestureDetector>
         <Tap
-          aria-label={`Edit color ${index + 1}, ${hex}${caption ? `, ${caption}` : ''}`}
+          testID={`edit-color-${index + 1}`}
+          accessibilityHint="Edits this color"
+          aria-haspopup="dialog"
           onPress={() => onOpen(swatchKey)}
           style={styles.words}
         >
@@ -89,7 +72,7 @@ export const SwatchTile = memo(function SwatchTile({ swatch, isBase, isChosen, o
             tight
             maxFontSizeMultiplier={1.1}
           >
-            {hex}
+            <Hex />
           </AppText>
           <View style={styles.caption}>
             {caption ? (
@@ -101,17 +84,35 @@ export const SwatchTile = memo(function SwatchTile({ swatch, isBase, isChosen, o
             )}
           </View>
         </Tap>
-        <Lock swatchKey={swatchKey} index={index} locked={locked} ink={ink} actions={actions} />
-      </View>
+        <Tap
+          role="switch"
+          aria-label={`Lock color ${index + 1}`}
+          aria-checked={locked}
+          onPress={onLock}
+          style={styles.target}
+        >
+          <View style={[styles.lock, locked && { backgroundColor: ink }]}>
+            <Icon name={locked ? 'lock' : 'lock-open-variant-outline'} size={18} color={locked ? inkOn(ink) : ink} />
+          </View>
+        </Tap>
+      </Fill>
     </Animated.View>
   );
 });
+
+export function SwatchTile({ swatch: { key, hex, name, locked }, isBase, ...rest }) {
+  return (
+    <HexContext value={hex}>
+      <Frame swatchKey={key} caption={name.trim() || (isBase && 'Base')} locked={locked} ink={inkOn(hex)} {...rest} />
+    </HexContext>
+  );
+}
 
 const useStyles = themedStyles((theme) => ({
   frame: { position: 'absolute', borderRadius: RADIUS.control },
   held: { zIndex: 1, boxShadow: `0 6px 16px ${theme.scrim}` },
   chosen: { boxShadow: `0 0 0 1.5px ${theme.ground}, 0 0 0 3.5px ${theme.text}` },
-  color: { flex: 1, borderRadius: RADIUS.control },
+  fill: { flex: 1, borderRadius: RADIUS.control },
   edge: { ...FILL, ...edgeOf(theme), borderRadius: RADIUS.control, pointerEvents: 'none' },
   target: { ...CENTERED, height: TOUCH },
   words: { ...CENTERED, flex: 1 },
