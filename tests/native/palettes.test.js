@@ -103,3 +103,22 @@ test('a crash in rendering offers to try again', async () => {
   await sees('Back again');
   quiet.mockRestore();
 });
+
+test('a palette is deleted only after the question is answered', async () => {
+  await launch({ palettes: [OCEAN] });
+  await tap('Ocean', 'Delete');
+  await sees('Delete “Ocean”?');
+  expect(await stored('palettes')).toEqual([OCEAN]);
+  await tap('Delete');
+  await sees('No palettes yet');
+});
+
+test('a hand edit survives one of another swatch, even where the field never lost focus', async () => {
+  await launch();
+  await tap('Create', 'Manual');
+  type('Hex', '111111');
+  await tap('#1D3557');
+  type('Hex', '222222');
+  await tap('Save');
+  expect(await savedHexes()).toEqual(['#111111', '#222222']);
+});

@@ -92,3 +92,11 @@ test('opting out withdraws the install id from analytics', async () => {
   await tap('Anonymous analytics');
   expect(identify).toHaveBeenLastCalledWith(null);
 });
+
+test('a setting that cannot be saved stays as it was', async () => {
+  await openSettings({}, { theme: 'dark', installId: 'install' });
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk full'));
+  await tap('Midnight');
+  await sees(/Could not save/);
+  expect(screen.getByRole('radio', { name: /Dark/ })).toBeChecked();
+});

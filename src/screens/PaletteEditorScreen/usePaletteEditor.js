@@ -29,7 +29,7 @@ export function usePaletteEditor(params) {
         Keyboard.dismiss();
         dispatch({ type: 'edit', change: (draft) => change(draft, ...args) });
       },
-      /** The same, as part of a drag or of typing. The step stays open until it is settled. */
+      /** The same, as part of a drag or of typing. `gesture` names one control's step, open until settled. */
       stroke: (gesture, change, ...args) =>
         dispatch({ type: 'edit', gesture, change: (draft) => change(draft, ...args) }),
       settle: (gesture) => dispatch({ type: 'settle', gesture }),

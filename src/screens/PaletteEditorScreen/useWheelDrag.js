@@ -2,7 +2,7 @@
 import minBy from 'lodash/minBy';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, State } from 'react-native-gesture-handler';
 import { lightTap } from '../../services/device/haptics';
 import { moveAlone, placeBase, turnBy } from '../../utils/draft/handles';
 import { placeOf, pointOf } from '../../utils/drawing/wheel';
@@ -22,8 +22,7 @@ const buildGesture = (on) =>
     .maxPointers(1)
     .onBegin((touch) => on.press(touch))
     .onUpdate((touch) => on.move(touch))
-    .onFinalize(() => on.release())
-    .withTestId('wheel');
+    .onFinalize(({ state }) => on.release(state === State.CANCELLED));
 
 export function useWheelDrag({ handles, radius, isLinked, actions }) {
   const grip = useRef(null);
@@ -60,14 +59,14 @@ export function useWheelDrag({ handles, radius, isLinked, actions }) {
       moveBy(start.handle, { angle: to.angle - start.place.angle, saturation }, GESTURE);
     },
 
-    release() {
+    release(wasCancelled) {
       const start = grip.current;
       grip.current = null;
       setHeldKey(null);
       if (start?.hasMoved) {
         actions.settle(GESTURE);
         lightTap();
-      } else if (start && !start.handle && isLinked) {
+      } else if (start && !start.handle && isLinked && !wasCancelled) {
         actions.edit(placeBase, start.place);
       }
     },

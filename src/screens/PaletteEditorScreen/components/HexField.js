@@ -1,5 +1,5 @@
 // A field for a hex color. Valid text applies at once; other text says why it is not, and holds Save back.
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FieldLabel, Input } from '../../../components/Field';
 import { Problem } from '../../../components/Problem';
@@ -10,6 +10,7 @@ import { useTypedText } from '../useTypedText';
 
 /** `children` sit beside the field. `onChange(hex, gesture)` and `actions.settle` frame one undo step. */
 export function HexField({ label, hex, onChange, actions, children }) {
+  const gesture = useId();
   const [typed, type, forget] = useTypedText(hex);
   const problem = typed === null ? null : hexProblem(typed);
   const isInvalid = problem !== null;
@@ -23,12 +24,12 @@ export function HexField({ label, hex, onChange, actions, children }) {
   function onChangeText(text) {
     const parsed = parseHex(text);
     type(text, parsed ?? hex);
-    if (parsed) onChange(parsed, label);
+    if (parsed) onChange(parsed, gesture);
   }
 
   function onBlur() {
     if (!isInvalid) forget();
-    actions.settle(label);
+    actions.settle(gesture);
   }
 
   return (

@@ -1,7 +1,7 @@
 // A slider with a number field. It takes sideways drags and taps, and lets the page scroll through it.
 import { LinearGradient } from 'expo-linear-gradient';
 import clamp from 'lodash/clamp';
-import { memo, useMemo, useState } from 'react';
+import { memo, useId, useMemo, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { FieldLabel, Input } from '../../../components/Field';
@@ -56,7 +56,7 @@ const TouchLayer = memo(function TouchLayer({ on }) {
 const NumberField = memo(function NumberField({ label, value, min, max, onChange, onSettle }) {
   const styles = useStyles();
   const [typed, type, forget] = useTypedText(value);
-  const gesture = `${label} value`;
+  const gesture = useId();
 
   function onChangeText(text) {
     const number = Number.parseFloat(text.replace(',', '.'));
@@ -66,7 +66,7 @@ const NumberField = memo(function NumberField({ label, value, min, max, onChange
 
   return (
     <Input
-      label={gesture}
+      label={`${label} value`}
       value={typed ?? String(Math.round(value))}
       inputMode="decimal"
       selectTextOnFocus
@@ -85,7 +85,7 @@ const NumberField = memo(function NumberField({ label, value, min, max, onChange
 export function Slider({ label, unit, value, min = 0, max, whole, track, thumb, onChange, onSettle }) {
   const styles = useStyles();
   const [length, setLength] = useState(0);
-  const drag = `drag ${label}`;
+  const drag = `drag ${useId()}`;
 
   function change(wanted, gesture) {
     const next = clamp(whole ? Math.round(wanted) : wanted, min, max);
