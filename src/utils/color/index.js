@@ -1,7 +1,7 @@
 // The color math's entry points. Hexes come back as upper-case #RRGGBB.
 export { ciede2000 } from './ciede2000.js';
 export { AA, AAA, CONTRAST_LEVELS, contrastOf, formatRatio, inkOn, readableOn, strongestPair } from './contrast.js';
-export { hueNameOf, isNearGray, roundedHsl, valueLinesOf } from './describe.js';
+export { isNearGray, valueLinesOf } from './describe.js';
 export { HARMONIES, harmonyOf } from './harmony.js';
 export { BLACK, WHITE, hexProblem, hexToRgb, parseHex } from './hex.js';
 export { hexToHsb, hsbToHex } from './hsb.js';

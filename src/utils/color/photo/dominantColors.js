@@ -1,7 +1,7 @@
 // The main colors of an image, each with its share of the visible pixels.
 import { rgbToHex } from '../hex.js';
 import { bytesToLab } from '../lab.js';
-import { binnedColors, exactColors, flatColors } from './histogram.js';
+import { binnedColors, exactColors, flatColors, sampledColors } from './histogram.js';
 import { kMeans, nearestCenter } from './kmeans.js';
 
 // A cluster that is this much one flat color reports that color, and not its mean.
@@ -10,6 +10,9 @@ const FLAT_SHARE = 0.4;
 // In an image that is this flat, a small cluster with no flat color is only blended edges.
 const GRAPHIC_SHARE = 0.8;
 const EDGE_SHARE = 0.015;
+
+const MIN_BINS_A_COLOR = 3;
+const MAX_EXACT_COLORS = 256;
 
 const totalOf = (points) => points.reduce((sum, point) => sum + point.weight, 0);
 
@@ -31,10 +34,16 @@ function meanOf({ members, total }) {
   return mean;
 }
 
-function clusteredColors(pixels, k) {
+/** Bins are too coarse for an image of few, close colors, such as fog. That one is read exactly. */
+function pointsFor(pixels, k) {
   const bins = binnedColors(pixels);
-  // A foggy image can fall into fewer bins than the colors that were asked for.
-  const points = bins.length < k ? exactColors(pixels, Infinity) : bins;
+  if (bins.length >= MIN_BINS_A_COLOR * k) return bins;
+  const exact = exactColors(pixels, MAX_EXACT_COLORS) ?? sampledColors(pixels);
+  return exact.length < bins.length ? bins : exact;
+}
+
+function clusteredColors(pixels, k) {
+  const points = pointsFor(pixels, k);
   const clusters = kMeans(points.map(locate), k);
   const whole = totalOf(points);
   const flats = flatColors(pixels);

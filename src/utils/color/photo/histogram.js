@@ -3,6 +3,7 @@
 
 const MAX_FINE_BINS = 400;
 const FLAT_STRIDE = 7;
+const SAMPLE_STRIDE = 97;
 
 const pointOf = (color, weight) => ({ r: color & 255, g: (color >> 8) & 255, b: color >> 16, weight });
 
@@ -21,6 +22,15 @@ export function exactColors(pixels, limit) {
     if (weights.size > limit) return null;
   }
   return pointsOf(weights);
+}
+
+/** The exact colors of an even sample of the pixels. */
+export function sampledColors(pixels) {
+  const sample = Int32Array.from(
+    { length: pixels.length / SAMPLE_STRIDE },
+    (_, index) => pixels[index * SAMPLE_STRIDE],
+  );
+  return exactColors(sample, Infinity).map((point) => ({ ...point, weight: point.weight * SAMPLE_STRIDE }));
 }
 
 /** The colors of flat areas, with weights estimated from a sample. */
@@ -60,7 +70,8 @@ function coarsen(points) {
 
 /** Bins of five bits a channel, or of four where that would be many. */
 export function binnedColors(pixels) {
-  const weights = new Float64Array(32768);
+  // Integers are much quicker without a JIT, and hold the weights of up to 2^23 pixels.
+  const weights = new (pixels.length <= 2 ** 23 ? Int32Array : Float64Array)(32768);
   for (let index = 0, end = pixels.length; index < end; index++) {
     const pixel = pixels[index];
     weights[((pixel >> 3) & 31) | ((pixel >> 6) & 992) | ((pixel >> 9) & 31744)] += pixel >>> 24;
