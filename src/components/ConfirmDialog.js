@@ -1,18 +1,23 @@
-// Asks before something that cannot be undone. The Modal around it holds focus and takes Back and Escape.
-import { Modal, ScrollView, View } from 'react-native';
+// Asks before something that cannot be undone.
+import { ScrollView, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { RADIUS, SPACE } from '../constants/metrics';
 import { themedStyles } from '../hooks/themedStyles';
+import { useColumnWidth } from '../hooks/useColumnWidth';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
+import { DialogLayer } from './DialogLayer';
 import { cardOf } from './surfaces';
+
+const MAX_WIDTH = 400;
 
 export function ConfirmDialog({ visible, title, message, cancelLabel = 'Cancel', confirmLabel, onCancel, onConfirm }) {
   const styles = useStyles();
+  const width = Math.min(MAX_WIDTH, useColumnWidth() - SPACE.lg);
   if (!visible) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onCancel}>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+    <DialogLayer title={title} onClose={onCancel}>
+      <Dialog visible onDismiss={onCancel} style={[styles.dialog, { width }]}>
         <ScrollView style={styles.words} contentContainerStyle={styles.wordsContent}>
           <AppText variant="title" role="heading">
             {title}
@@ -24,12 +29,12 @@ export function ConfirmDialog({ visible, title, message, cancelLabel = 'Cancel',
           <ActionButton label={confirmLabel} kind="primary" grow onPress={onConfirm} />
         </View>
       </Dialog>
-    </Modal>
+    </DialogLayer>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
-  dialog: { ...cardOf(theme), alignSelf: 'center', width: '88%', maxWidth: 400, borderRadius: RADIUS.card + 5 },
+  dialog: { ...cardOf(theme), alignSelf: 'center', borderRadius: RADIUS.card + 5 },
   words: { maxHeight: 320 },
   wordsContent: { gap: SPACE.sm, paddingHorizontal: SPACE.xl, paddingBottom: SPACE.xl },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, padding: SPACE.lg, paddingTop: 0 },

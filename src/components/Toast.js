@@ -1,9 +1,10 @@
 // Shows the current toast above the footer or the tab bar. It never takes a touch.
 import { View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { COLUMN, RADIUS } from '../constants/metrics';
+import { RADIUS } from '../constants/metrics';
 import { useCurrentToast, useToast } from '../contexts/ToastContext';
 import { themedStyles } from '../hooks/themedStyles';
+import { useColumnWidth } from '../hooks/useColumnWidth';
 import { useAnnouncement } from './Problem';
 import { FILL } from './surfaces';
 
@@ -15,6 +16,7 @@ export function Toast() {
   const styles = useStyles();
   const { message, serial } = useCurrentToast();
   const show = useToast();
+  const width = useColumnWidth();
   useAnnouncement(message);
   return (
     <View pointerEvents="none" aria-live="polite" style={styles.layer}>
@@ -25,7 +27,7 @@ export function Toast() {
           duration={readingTimeOf(message)}
           onDismiss={() => show(null)}
           wrapperStyle={styles.wrapper}
-          style={styles.toast}
+          style={[styles.toast, { width }]}
         >
           {message}
         </Snackbar>
@@ -38,8 +40,6 @@ const useStyles = themedStyles((theme) => ({
   layer: { ...FILL, bottom: ABOVE_BARS },
   wrapper: { alignItems: 'center' },
   toast: {
-    width: `${COLUMN.share * 100}%`,
-    maxWidth: COLUMN.max,
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: theme.outline,

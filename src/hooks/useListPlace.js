@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
 // A browser lays a covered screen out at no size, which scrambles the list's measurements.
-// There the list is taken down while covered, and put back at the card that was first in view.
+// There the list is taken down while covered, and put back at the first card that was wholly in view.
 const IS_REMOUNTED = Platform.OS === 'web';
 
 /** Gives whether to render the list, and the props to give it. */
@@ -20,8 +20,11 @@ export function useListPlace(order) {
 
   useEffect(() => () => setLeft(place.current), [isShown]);
 
-  function onScroll() {
-    place.current = { order, index: list.current?.getFirstVisibleIndex() };
+  function onScroll({ nativeEvent }) {
+    const { current } = list;
+    let index = current?.getFirstVisibleIndex();
+    while (current?.getLayout(index)?.y < nativeEvent.contentOffset.y && current.getLayout(index + 1)) index++;
+    place.current = { order, index };
   }
 
   const initialScrollIndex = (left?.order === order && left.index) || undefined;

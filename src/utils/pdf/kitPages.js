@@ -40,8 +40,9 @@ function mockupPage(pair) {
   let top = MARGIN;
   return pageOf(
     pair.flatMap(({ label, drawing }) => {
-      const box = [MARGIN, top + 30, drawing.width * scale, drawing.height * scale];
-      const shapes = [caption(top, label), ...placed(drawing, box[0], box[1], scale), framed(box, null, 0)];
+      const width = drawing.width * scale;
+      const box = [(PAGE.width - width) / 2, top + 30, width, drawing.height * scale];
+      const shapes = [caption(top, label, 'center'), ...placed(drawing, box[0], box[1], scale), framed(box, null, 0)];
       top += box[3] + MOCKUP_GAP;
       return shapes;
     }),

@@ -17,8 +17,8 @@ export const pageOf = (shapes) => ({ ...PAGE, shapes });
 
 export const framed = (box, fill, radius) => rect(box, fill, { radius, stroke: FIXED_COLORS.paperLine });
 
-export const caption = (top, label) =>
-  text([MARGIN, top, CONTENT_WIDTH, 22], label, { font: 'heading', size: 14, color: INK });
+export const caption = (top, label, align) =>
+  text([MARGIN, top, CONTENT_WIDTH, 22], label, { font: 'heading', size: 14, color: INK, align });
 
 export const titleBlock = (top, title, subtitle) => [
   text([MARGIN, top, CONTENT_WIDTH, 52], title, { font: 'heading', size: 30, color: INK }),

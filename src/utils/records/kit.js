@@ -1,5 +1,4 @@
 // Rules for a brand kit. A kit holds its own copy of each role's hex, so no palette edit can break it.
-import maxBy from 'lodash/maxBy.js';
 import { CONTACT_LABELS, ROLE_LABELS } from '../../constants/labels.js';
 import { MAX_NAME_LENGTH } from '../../constants/limits.js';
 import { AAA, WHITE, contrastOf, isNearGray, readableOn, strongestPair } from '../color/index.js';
@@ -31,10 +30,8 @@ export function guessRoles(hexes) {
   const background = contrastOf(light, WHITE) < 1.2 ? light : WHITE;
   const text = readableOn(background, [dark], AAA);
   const others = hexes.filter((hex) => hex !== background && hex !== text);
-  const brand = [...others.filter((hex) => !isNearGray(hex)), ...others.filter(isNearGray), text];
-  const primary = brand[0];
-  const secondary = brand[1] ?? primary;
-  const accent = others.length > 2 ? brand[2] : maxBy(brand, (hex) => contrastOf(hex, background));
+  const brand = [...others.filter((hex) => !isNearGray(hex)), ...others.filter(isNearGray)];
+  const [primary = dark, secondary = primary, accent = secondary] = brand;
   return { primary, secondary, accent, background, text };
 }
 

@@ -36,5 +36,5 @@ export function Banner() {
 
 const useStyles = themedStyles((theme) => ({
   slot: { ...CENTERED, borderTopWidth: 1, borderTopColor: theme.line, backgroundColor: theme.card },
-  text: { color: theme.muted, fontSize: 13, textAlign: 'center' },
+  text: { padding: 8, color: theme.muted, fontSize: 13, textAlign: 'center' },
 }));

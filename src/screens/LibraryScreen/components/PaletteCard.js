@@ -1,6 +1,6 @@
 // One palette in the Library, in any of the four views.
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ColorBar } from '../../../components/ColorBar';
 import { GradientBox } from '../../../components/GradientBox';
@@ -9,7 +9,7 @@ import { Pie } from '../../../components/Pie';
 import { Card } from '../../../components/Section';
 import { CENTERED, ROW } from '../../../components/surfaces';
 import { Tap } from '../../../components/Tap';
-import { SPACE, TOUCH } from '../../../constants/metrics';
+import { SPACE, TIGHT_TEXT_SCALE, TOUCH } from '../../../constants/metrics';
 import { useCopy } from '../../../hooks/useCopy';
 import { columnsFor } from '../../../utils/grid';
 import { hexesOf, summaryOf } from '../../../utils/records/palette';
@@ -57,7 +57,11 @@ function HexButtons({ colors, columns }) {
 export const PaletteCard = memo(function PaletteCard({ palette, view, width, onOpen }) {
   const { id, name, favorite, colors } = palette;
   const inner = width - 2 * PADDING;
-  const columns = columnsFor(colors.length, inner, MIN_HEX_WIDTH);
+  const columns = columnsFor(
+    colors.length,
+    inner,
+    MIN_HEX_WIDTH * Math.min(TIGHT_TEXT_SCALE, PixelRatio.getFontScale()),
+  );
   const isCompact = view === 'grid';
   const title = (
     <View style={styles.title}>

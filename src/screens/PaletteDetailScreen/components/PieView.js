@@ -41,5 +41,5 @@ export function PieView({ colors }) {
 const styles = StyleSheet.create({
   card: { alignItems: 'center' },
   legend: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap' },
-  entry: { ...ROW, gap: SPACE.xs + 2, minWidth: '50%', minHeight: TOUCH },
+  entry: { ...ROW, gap: SPACE.xs + 2, minWidth: '50%', minHeight: TOUCH, paddingRight: SPACE.xs },
 });
