@@ -1,0 +1,102 @@
+// The Library, and what can be done to a saved palette.
+import { OCEAN, manyPalettes, paletteOf, settingsOf } from '../support/records.js';
+import { expect, test } from './support/app.js';
+
+/** The cards' names from top to bottom. The list reuses its elements, so their own order means nothing. */
+const expectCards = (app, names) =>
+  expect
+    .poll(() =>
+      app
+        .byId('card-name')
+        .evaluateAll((cards) =>
+          cards
+            .sort((one, other) => one.getBoundingClientRect().top - other.getBoundingClientRect().top)
+            .map((card) => card.textContent),
+        ),
+    )
+    .toEqual(names);
+
+test('search, tags and sorts', async ({ app }) => {
+  const cafe = paletteOf('Café', ['#442200', '#FFEEDD'], { tags: ['Web'], updatedAt: '2026-03' });
+  const zinc = paletteOf('Zinc', ['#444444', '#DDDDDD'], {
+    tags: ['web ', 'print'],
+    createdAt: '2026-02',
+    updatedAt: '2026-02',
+  });
+  await app.launch({ palettes: [OCEAN, cafe, zinc] });
+  await expectCards(app, ['Café', 'Zinc', 'Ocean']);
+  await app.tap('Updated', 'Name');
+  await expectCards(app, ['Café', 'Ocean', 'Zinc']);
+  await app.tap('Name', 'Created', 'Web');
+  await expectCards(app, ['Zinc', 'Café']);
+  await app.fill('Search', 'CAFE');
+  await expectCards(app, ['Café']);
+  await app.fill('Search', 'nothing');
+  await app.sees('No matches');
+  await app.tap('Clear search');
+  await expectCards(app, ['Zinc', 'Ocean', 'Café']);
+});
+
+test('Favorite marks the card, and Share gives the name and hexes', async ({ app }) => {
+  await app.page.addInitScript(() => delete Navigator.prototype.share);
+  await app.launch({ palettes: [OCEAN] });
+  await app.tap('Ocean', 'Favorite', 'Share');
+  await expect.poll(app.clipboard).toBe('Ocean\n#0F6CBD\n#BD600F');
+  await app.back();
+  await expect(app.byId('palette-card').getByLabel('Favorite')).toBeVisible();
+});
+
+test('the default view persists, and a gradient runs in each direction', async ({ app }) => {
+  await app.launch({ palettes: [paletteOf('Ink', ['#000000', '#FFFFFF'])] });
+  await app.tap('Settings', 'Gradient');
+  await expect.poll(async () => (await app.stored('settings')).defaultView).toBe('gradient');
+  await app.page.reload();
+  await app.tap('Ink');
+  const { x, y, width, height } = await app.byId('gradient').boundingBox();
+  const corners = [
+    [20, 20],
+    [width - 20, 20],
+    [20, height - 20],
+  ].map(([right, down]) => ({ x: x + right, y: y + down }));
+  for (const [direction, shades] of Object.entries({
+    Horizontal: [0, 2, 0],
+    Vertical: [0, 0, 2],
+    Diagonal: [0, 1, 1],
+  })) {
+    await app.tap(direction);
+    await expect
+      .poll(async () => (await app.pixelsAt(corners)).map((hex) => Math.round(`0x${hex.slice(1, 3)}` / 128)))
+      .toEqual(shades);
+  }
+});
+
+test('a suggestion warns, is written, and can be undone', async ({ app }) => {
+  const grays = paletteOf('Grays', ['#FFFFFF', '#949494', '#222222']);
+  await app.launch({ palettes: [grays] });
+  await app.tap('Grays', 'Accessibility', 'Score');
+  await app.sees(/#222222 would drop from 5.24 to 3.50/);
+  await app.tap('Apply #767676');
+  await expect.poll(async () => (await app.stored('palettes'))[0].colors[1].hex).toBe('#767676');
+  await app.tap('Undo');
+  await expect.poll(async () => (await app.stored('palettes'))[0].colors).toEqual(grays.colors);
+});
+
+for (const defaultView of ['card', 'pie', 'gradient', 'grid']) {
+  test(`the ${defaultView} view reaches the last of 1,000 palettes, and keeps its place behind a palette`, async ({
+    app,
+  }) => {
+    await app.launch({ palettes: manyPalettes(1000), settings: settingsOf({ defaultView }) });
+    await app.page.mouse.move(150, 500);
+    // After a long jump the list corrects its estimate of its own length, so one jump is not enough.
+    let atEnd = 0;
+    await expect(async () => {
+      await app.page.mouse.wheel(0, 400_000);
+      await expect(app.text('Palette 1000')).toBeInViewport({ timeout: 500 });
+      expect(++atEnd).toBeGreaterThan(4);
+    }).toPass({ intervals: [400] });
+    await app.tap('Palette 1000', 'Favorite');
+    await app.back();
+    await expect(app.label('Favorite')).toBeInViewport();
+    expect(await app.byId('palette-card').count()).toBeLessThan(60);
+  });
+}
