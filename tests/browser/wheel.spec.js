@@ -69,6 +69,7 @@ test('linked, any handle turns the set, without a jump, as one undo step', async
   await expectHues(app, [90, 210, 330]);
   const turned = await app.swatches();
   await expect(app.label('Base color')).toHaveValue(turned[0]);
+  await expect(app.label('Hue value')).toHaveValue(/^(89|90|91)$/);
   await app.tap('Undo');
   await app.expectSwatches(start);
   await app.tap('Redo');
@@ -127,4 +128,12 @@ test('a tap on the disc puts the base there', async ({ app }) => {
   const [, to] = await quarterTurn(app, 'Base handle');
   await app.page.mouse.click(to.x, to.y);
   await expectHues(app, [90, 270]);
+});
+
+test('a pill previews its colors for the current base', async ({ app }) => {
+  await app.startHarmony('#FF0000', 'Square');
+  await app.expectSwatches(harmonyOf('#FF0000', 'square'));
+  const { x, y, width, height } = await app.page.getByRole('radio', { name: 'Triadic' }).boundingBox();
+  const points = [0.25, 0.5, 0.75].map((share) => ({ x: x + share * width, y: y + height - 13 }));
+  expect(await app.pixelsAt(points)).toEqual(['#FF0000', '#00FF00', '#0000FF']);
 });

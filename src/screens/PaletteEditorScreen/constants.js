@@ -24,3 +24,9 @@ export const WHEEL = { min: 232, max: 380, rim: 12, baseHandle: 38, handle: 28, 
 export const HEIGHT_AROUND_WHEEL = 548;
 
 export const TILE = { minWidth: 58, gap: 4, height: 132, tallHeight: 260 };
+
+export const RIGHTWARD = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } };
+
+// The name of every drag's undo step starts with this.
+export const DRAG = 'drag';
+export const WHEEL_DRAG = `${DRAG} wheel`;

@@ -10,6 +10,7 @@ import { analytics } from '../../services/adapters';
 import { draftOf, newDraft, paletteFieldsOf } from '../../utils/draft/convert';
 import { historyReducer, newHistory } from '../../utils/draft/history';
 import { paletteProblem } from '../../utils/records/palette';
+import { DRAG, WHEEL_DRAG } from './constants';
 
 /** `params` holds the `id` of a saved palette, or the `source` of a new one with its `baseHex` or `colors`. */
 export function usePaletteEditor(params) {
@@ -58,7 +59,8 @@ export function usePaletteEditor(params) {
     canUndo: history.past !== null,
     canRedo: history.future !== null,
     // What changes the layout follows this one, so that nothing moves under a finger.
-    restingDraft: history.gesture?.name.startsWith('drag') ? history.gesture.start.present : draft,
+    restingDraft: history.gesture?.name.startsWith(DRAG) ? history.gesture.start.present : draft,
+    isTurning: history.gesture?.name === WHEEL_DRAG,
     problem: invalidFields ? 'Enter a valid hex color before you save.' : paletteProblem(fields),
   };
 }

@@ -6,10 +6,8 @@ import { Gesture, State } from 'react-native-gesture-handler';
 import { lightTap } from '../../services/device/haptics';
 import { moveAlone, placeBase, turnBy } from '../../utils/draft/handles';
 import { placeOf, pointOf } from '../../utils/drawing/wheel';
-import { WHEEL } from './constants';
+import { WHEEL, WHEEL_DRAG } from './constants';
 import { useDrag } from './useStableHandlers';
-
-const GESTURE = 'drag wheel';
 
 // A finger that moves less than this has tapped.
 const TAP_SLOP = 3;
@@ -56,7 +54,7 @@ export function useWheelDrag({ handles, radius, isLinked, actions }) {
       const to = placeOf({ x: from.x + x - start.x, y: from.y + y - start.y }, radius);
       // Away from the handles, a drag only turns the set.
       const saturation = start.handle ? to.saturation - start.place.saturation : 0;
-      moveBy(start.handle, { angle: to.angle - start.place.angle, saturation }, GESTURE);
+      moveBy(start.handle, { angle: to.angle - start.place.angle, saturation }, WHEEL_DRAG);
     },
 
     release(wasCancelled) {
@@ -64,7 +62,7 @@ export function useWheelDrag({ handles, radius, isLinked, actions }) {
       grip.current = null;
       setHeldKey(null);
       if (start?.hasMoved) {
-        actions.settle(GESTURE);
+        actions.settle(WHEEL_DRAG);
         lightTap();
       } else if (start && !start.handle && isLinked && !wasCancelled) {
         actions.edit(placeBase, start.place);

@@ -1,9 +1,8 @@
 // Regenerate and Save, which are always in reach.
-import { memo } from 'react';
 import { ActionButton } from '../../../components/ActionButton';
 import { regenerate } from '../../../utils/draft/edits';
 
-export const Footer = memo(function Footer({ canRegenerate, canSave, isSaving, onSave, actions }) {
+export function Footer({ canRegenerate, canSave, isSaving, onSave, actions }) {
   return (
     <>
       <ActionButton
@@ -16,4 +15,4 @@ export const Footer = memo(function Footer({ canRegenerate, canSave, isSaving, o
       <ActionButton label="Save" kind="primary" grow loading={isSaving} disabled={!canSave} onPress={onSave} />
     </>
   );
-});
+}

@@ -1,5 +1,6 @@
 // The six harmonies, each showing its colors for the current base.
-import { memo } from 'react';
+import { LinearGradient } from 'expo-linear-gradient';
+import { createContext, memo, use } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Tap } from '../../../components/Tap';
@@ -7,6 +8,7 @@ import { HARMONY_LABELS } from '../../../constants/labels';
 import { RADIUS, SPACE, TOUCH } from '../../../constants/metrics';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { previewsOf, setHarmonyType } from '../../../utils/draft/edits';
+import { RIGHTWARD } from '../constants';
 
 // The two long names share a column, so that all six fit at 320 points.
 const COLUMNS = [
@@ -15,42 +17,53 @@ const COLUMNS = [
   ['triadic', 'square'],
 ];
 
-const PillFace = memo(function PillFace({ type, isChosen, actions }) {
-  const styles = useStyles();
-  return (
-    <Tap
-      role="radio"
-      aria-checked={isChosen}
-      onPress={() => actions.edit(setHarmonyType, type)}
-      style={[styles.pill, isChosen && styles.chosen]}
-    >
-      <AppText variant="label" tone={isChosen ? 'text' : 'muted'} tight style={styles.label}>
-        {HARMONY_LABELS[type]}
-      </AppText>
-    </Tap>
-  );
-});
+const PreviewsContext = createContext(null);
 
-export function HarmonyPills({ draft, actions }) {
+// A drag redraws these each frame, so each is one view: a gradient with hard stops.
+function Preview({ type }) {
   const styles = useStyles();
-  const previews = previewsOf(draft);
+  const hexes = use(PreviewsContext)[type];
+  return (
+    <LinearGradient
+      colors={hexes.flatMap((hex) => [hex, hex])}
+      locations={hexes.flatMap((_, index) => [index / hexes.length, (index + 1) / hexes.length])}
+      {...RIGHTWARD}
+      style={styles.preview}
+    />
+  );
+}
+
+const PillGrid = memo(function PillGrid({ chosen, actions }) {
+  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label="Harmony type" style={styles.group}>
       {COLUMNS.map((types) => (
         <View key={types[0]} style={styles.column}>
           {types.map((type) => (
-            <View key={type}>
-              <PillFace type={type} isChosen={type === draft.harmonyType} actions={actions} />
-              <View testID={`preview-${type}`} style={styles.preview}>
-                {previews[type].map((hex, index) => (
-                  <View key={index} style={[styles.chip, { backgroundColor: hex }]} />
-                ))}
-              </View>
-            </View>
+            <Tap
+              key={type}
+              role="radio"
+              aria-checked={type === chosen}
+              onPress={() => actions.edit(setHarmonyType, type)}
+              style={[styles.pill, type === chosen && styles.chosen]}
+            >
+              <AppText variant="label" tone={type === chosen ? 'text' : 'muted'} centered tight style={styles.label}>
+                {HARMONY_LABELS[type]}
+              </AppText>
+              <Preview type={type} />
+            </Tap>
           ))}
         </View>
       ))}
     </View>
+  );
+});
+
+export function HarmonyPills({ draft, actions }) {
+  return (
+    <PreviewsContext value={previewsOf(draft)}>
+      <PillGrid chosen={draft.harmonyType} actions={actions} />
+    </PreviewsContext>
   );
 }
 
@@ -58,11 +71,11 @@ const useStyles = themedStyles((theme) => ({
   group: { flexDirection: 'row', gap: 6 },
   column: { flexGrow: 1, flexShrink: 1, gap: 6 },
   pill: {
-    alignItems: 'center',
+    gap: 2,
     minHeight: TOUCH,
     paddingHorizontal: SPACE.xs,
     paddingTop: 5,
-    paddingBottom: 19,
+    paddingBottom: 7,
     borderWidth: 1,
     borderColor: theme.line,
     borderRadius: RADIUS.card,
@@ -70,17 +83,5 @@ const useStyles = themedStyles((theme) => ({
   },
   chosen: { borderColor: theme.text, boxShadow: `0 0 0 1px ${theme.text}` },
   label: { fontSize: 12 },
-  preview: {
-    position: 'absolute',
-    right: SPACE.md,
-    bottom: SPACE.sm,
-    left: SPACE.md,
-    flexDirection: 'row',
-    height: 10,
-    overflow: 'hidden',
-    borderRadius: RADIUS.round,
-    boxShadow: `0 0 0 0.5px ${theme.swatchEdge}`,
-    pointerEvents: 'none',
-  },
-  chip: { flex: 1 },
+  preview: { height: 10, marginHorizontal: SPACE.sm, borderRadius: 5, boxShadow: `0 0 0 0.5px ${theme.swatchEdge}` },
 }));

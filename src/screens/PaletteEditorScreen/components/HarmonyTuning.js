@@ -1,5 +1,5 @@
 // The harmony's finer controls: spread, hue and saturation, and which wheel it turns on.
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { FieldLabel } from '../../../components/Field';
@@ -12,7 +12,7 @@ import { WHEEL_HINTS, WHEEL_LABELS } from '../constants';
 import { ChannelSlider } from './ChannelSlider';
 import { Slider } from './Slider';
 
-export function HarmonyTuning({ draft, actions }) {
+export const HarmonyTuning = memo(function HarmonyTuning({ draft, actions }) {
   const range = HARMONIES[draft.harmonyType].spread;
   const onWheel = useCallback((wheel) => actions.edit(configure, { wheel }), [actions]);
   const onColor = (hsb, gesture) => actions.stroke(gesture, turnTo, hsb);
@@ -41,6 +41,6 @@ export function HarmonyTuning({ draft, actions }) {
       <ChannelSlider channel="s" hsb={draft.base.hsb} onChange={onColor} onSettle={actions.settle} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ wheels: { gap: SPACE.xs } });

@@ -10,12 +10,11 @@ import { FIXED_COLORS } from '../../../config/themes';
 import { RADIUS, SPACE, TOUCH } from '../../../constants/metrics';
 import { themedStyles } from '../../../hooks/themedStyles';
 import { adjustable } from '../adjustable';
+import { DRAG, RIGHTWARD } from '../constants';
 import { useStableHandlers } from '../useStableHandlers';
 import { useTypedText } from '../useTypedText';
 
 const THUMB = 26;
-const LEFT = { x: 0, y: 0 };
-const RIGHT = { x: 1, y: 0 };
 
 const buildGesture = (on) =>
   Gesture.Race(
@@ -38,7 +37,7 @@ const buildGesture = (on) =>
 const Track = memo(function Track({ colors }) {
   const styles = useStyles();
   return colors ? (
-    <LinearGradient colors={colors.split(',')} start={LEFT} end={RIGHT} style={styles.track} />
+    <LinearGradient colors={colors.split(',')} {...RIGHTWARD} style={styles.track} />
   ) : (
     <View style={styles.track} />
   );
@@ -85,7 +84,7 @@ const NumberField = memo(function NumberField({ label, value, min, max, onChange
 export function Slider({ label, unit, value, min = 0, max, whole, track, thumb, onChange, onSettle }) {
   const styles = useStyles();
   const [length, setLength] = useState(0);
-  const drag = `drag ${useId()}`;
+  const drag = `${DRAG} ${useId()}`;
 
   function change(wanted, gesture) {
     const next = clamp(whole ? Math.round(wanted) : wanted, min, max);
