@@ -8,7 +8,7 @@ import { shrinkImage } from './shrinkImage';
 const PREVIEW_SIDE = 1024;
 
 export async function readPhoto(uri) {
-  const preview = await shrinkImage(uri, PREVIEW_SIDE);
+  const preview = await shrinkImage(uri, PREVIEW_SIDE, { base64: false });
   const { base64, width, height } = await shrinkImage(preview.uri, PHOTO_SIDE);
   const png = toByteArray(base64);
   const data = Skia.Data.fromBytes(png);

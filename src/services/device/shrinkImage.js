@@ -2,8 +2,8 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { fitWithin } from '../../utils/fitWithin';
 
-/** Resolves with `{ uri, base64, width, height }`. */
-export async function shrinkImage(uri, side) {
+/** Resolves with `{ uri, base64, width, height }`. A caller that needs only the `uri` can turn `base64` off. */
+export async function shrinkImage(uri, side, { base64 = true } = {}) {
   const context = ImageManipulator.manipulate(uri);
   const held = [context];
   try {
@@ -14,7 +14,7 @@ export async function shrinkImage(uri, side) {
       image = await context.resize(fitWithin(image, side)).renderAsync();
       held.push(image);
     }
-    return await image.saveAsync({ format: SaveFormat.PNG, base64: true });
+    return await image.saveAsync({ format: SaveFormat.PNG, base64 });
   } finally {
     held.forEach((object) => object.release());
   }

@@ -18,6 +18,13 @@ export const COLLECTIONS = [
 // Tidying follows a write that has succeeded. If it fails, the next launch or kit change does it.
 const leaveForLater = () => {};
 
+/** The kits without their links to palettes that are gone. With no such link, the same list. */
+function unlinked(kits, palettes) {
+  const ids = new Set(palettes.map((palette) => palette.id));
+  const isOrphan = (kit) => kit.paletteId && !ids.has(kit.paletteId);
+  return kits.some(isOrphan) ? kits.map((kit) => (isOrphan(kit) ? { ...kit, paletteId: null } : kit)) : kits;
+}
+
 export function createStore({ logoFiles, now, newId, ...access }) {
   const collections = Object.fromEntries(COLLECTIONS.map((spec) => [spec.key, createCollection(spec, access)]));
   const { palettes, kits, settings, tips } = collections;
@@ -29,9 +36,7 @@ export function createStore({ logoFiles, now, newId, ...access }) {
   async function unlinkOrphans(records) {
     const existing = records.some((kit) => kit.paletteId) && (await palettes.load());
     if (!existing) return records;
-    const ids = new Set(existing.map((palette) => palette.id));
-    const isOrphan = (kit) => kit.paletteId && !ids.has(kit.paletteId);
-    return records.some(isOrphan) ? records.map((kit) => (isOrphan(kit) ? { ...kit, paletteId: null } : kit)) : records;
+    return unlinked(records, existing);
   }
   const mendLinks = () => kits.update(unlinkOrphans, { mayExceedLimit: true }).catch(leaveForLater);
 
@@ -44,8 +49,10 @@ export function createStore({ logoFiles, now, newId, ...access }) {
 
   return {
     async load() {
-      await Promise.all([settings, palettes, kits, tips].map((collection) => collection.load()));
-      await mendLinks();
+      const [, allPalettes, allKits] = await Promise.all(
+        [settings, palettes, kits, tips].map((collection) => collection.load()),
+      );
+      if (allPalettes && allKits && unlinked(allKits, allPalettes) !== allKits) await mendLinks();
     },
     reload: (key) => collections[key]?.load(),
 
