@@ -5,11 +5,11 @@ import { Icon } from './Icon';
 import { CENTERED } from './surfaces';
 import { Tap } from './Tap';
 
-export function IconTap({ icon, label, tone, color, filled, ...rest }) {
+export function IconTap({ icon, label, tone, filled, ...rest }) {
   const styles = useStyles();
   return (
     <Tap aria-label={label} style={[styles.button, filled && styles.filled]} {...rest}>
-      <Icon name={icon} tone={tone} color={color} />
+      <Icon name={icon} tone={tone} />
     </Tap>
   );
 }

@@ -3,6 +3,7 @@ import { MAX_COLLECTION_BYTES } from '../../constants/limits';
 import { Refusal } from '../../utils/refusal';
 
 const FORMAT_VERSION = 1;
+const DAMAGED = 'could not be opened, because the stored data is damaged';
 
 const isTooLarge = (text) =>
   text.length * 3 > MAX_COLLECTION_BYTES && new TextEncoder().encode(text).length > MAX_COLLECTION_BYTES;
@@ -18,12 +19,12 @@ export function createCollection({ key, label, empty, isValid }, { storage, excl
     try {
       stored = JSON.parse(text);
     } catch {
-      throw unreadable('could not be opened, because the stored data is damaged');
+      throw unreadable(DAMAGED);
     }
     if (stored?.version > FORMAT_VERSION)
       throw unreadable('were saved by a newer version of the app. Update it to open them');
     if (stored?.version !== FORMAT_VERSION || !isValid(stored.data)) {
-      throw unreadable('could not be opened, because the stored data is damaged');
+      throw unreadable(DAMAGED);
     }
     return stored.data;
   }

@@ -5,6 +5,8 @@ import { LINEAR, decodeChannel, linearToHex } from './linear.js';
 
 const RADIANS = Math.PI / 180;
 const GAMUT_SLACK = 1e-5;
+const FLOOR = -GAMUT_SLACK;
+const CEILING = 1 + GAMUT_SLACK;
 const CHROMA_PRECISION = 0.0002;
 
 function linearToOklab(r, g, b) {
@@ -23,8 +25,8 @@ export function hexToOklab(hex) {
   return linearToOklab(LINEAR[packed >> 16], LINEAR[(packed >> 8) & 255], LINEAR[packed & 255]);
 }
 
-/** The hex of an OKLab color, clipped. With `strict`, a color outside sRGB gives false and one inside true. */
-function project(l, a, b, strict) {
+/** Gives `finish(r, g, b)` of an OKLab color's linear channels, which may lie outside sRGB. */
+function fromOklab(l, a, b, finish) {
   let long = l + 0.3963377774 * a + 0.2158037573 * b;
   let medium = l - 0.1055613458 * a - 0.0638541728 * b;
   let short = l - 0.0894841775 * a - 1.291485548 * b;
@@ -34,13 +36,12 @@ function project(l, a, b, strict) {
   const red = 4.0767416621 * long - 3.3077115913 * medium + 0.2309699292 * short;
   const green = -1.2684380046 * long + 2.6097574011 * medium - 0.3413193965 * short;
   const blue = -0.0041960863 * long - 0.7034186147 * medium + 1.707614701 * short;
-  if (!strict) return linearToHex(red, green, blue);
-  const floor = -GAMUT_SLACK;
-  const ceiling = 1 + GAMUT_SLACK;
-  return red >= floor && green >= floor && blue >= floor && red <= ceiling && green <= ceiling && blue <= ceiling;
+  return finish(red, green, blue);
 }
 
-export const oklabToHex = (l, a, b) => project(l, a, b, false);
+const isInGamut = (r, g, b) => r >= FLOOR && g >= FLOOR && b >= FLOOR && r <= CEILING && g <= CEILING && b <= CEILING;
+
+export const oklabToHex = (l, a, b) => fromOklab(l, a, b, linearToHex);
 
 const polar = ({ l, a, b }) => ({ l, c: Math.sqrt(a * a + b * b), h: wrapDegrees(Math.atan2(b, a) / RADIANS) });
 
@@ -53,11 +54,11 @@ export const oklchHueOf = (r, g, b) => polar(linearToOklab(decodeChannel(r), dec
 export function oklchToHex(l, c, h) {
   const cos = Math.cos(h * RADIANS);
   const sin = Math.sin(h * RADIANS);
-  let inside = project(l, c * cos, c * sin, true) ? c : 0;
+  let inside = fromOklab(l, c * cos, c * sin, isInGamut) ? c : 0;
   let outside = c;
   while (outside - inside > CHROMA_PRECISION) {
     const middle = (inside + outside) / 2;
-    if (project(l, middle * cos, middle * sin, true)) inside = middle;
+    if (fromOklab(l, middle * cos, middle * sin, isInGamut)) inside = middle;
     else outside = middle;
   }
   return oklabToHex(l, inside * cos, inside * sin);

@@ -1,9 +1,9 @@
 // How a monochromatic draft gets its colors from its base, mode and step count.
-import { MAX_COLORS, SCALE_STEPS } from '../../constants/limits.js';
+import { MAX_COLORS } from '../../constants/limits.js';
 import { BASE_RANGE, randomColor } from '../color/presets.js';
 import { scaleOf } from '../color/scales.js';
 import { baseOfHex } from './base.js';
-import { isWithin, mapUnlocked, resizeSlots, withHex } from './slots.js';
+import { firstOpenSlot, isWithin, mapUnlocked, resizeSlots, withHex } from './slots.js';
 
 function derive(draft) {
   const scale = scaleOf(draft.base.hex, draft.mode, draft.steps, draft.endHex);
@@ -23,14 +23,8 @@ export const setSteps = (draft, steps) => derive(resizeSlots({ ...draft, steps }
 
 /** Adds a step, or brings back one that was removed. */
 function add(draft) {
-  const filled = draft.swatches.filter((swatch) => isWithin(draft.steps, swatch)).length;
-  const grown = { ...draft, steps: filled < draft.steps ? draft.steps : Math.min(SCALE_STEPS.max, draft.steps + 1) };
-  for (let size = 1; size <= MAX_COLORS; size++) {
-    const resized = resizeSlots(grown, size, size);
-    if (resized.swatches.length > draft.swatches.length)
-      return derive({ ...resized, steps: Math.max(grown.steps, size) });
-  }
-  return draft;
+  const size = firstOpenSlot(draft.swatches, 0) + 1;
+  return derive(resizeSlots({ ...draft, steps: Math.max(draft.steps, size) }, size, size));
 }
 
 const regenerate = (draft, random) =>

@@ -9,6 +9,9 @@ export const swatchIn = (swatches, slot) => swatches.find((swatch) => swatch.slo
 
 export const isCompanion = ({ slot }) => slot !== null && slot >= FIRST_COMPANION;
 
+/** A swatch that was locked while the base moved on is no longer the base. */
+export const showsBase = (draft, { slot, hex }) => slot === 0 && hex === draft.base.hex;
+
 export const isWithin = (size, { slot }) => slot !== null && slot < size;
 
 export const newSwatch = (swatches, fields) => ({
@@ -27,7 +30,7 @@ export function firstOpenSlot(swatches, from) {
   return slot;
 }
 
-/** Every change of color goes through here, which is what keeps a locked swatch as it is. */
+/** Changes every swatch but the locked ones. */
 export const mapUnlocked = (draft, change) => ({
   ...draft,
   swatches: draft.swatches.map((swatch) => (swatch.locked ? swatch : change(swatch))),

@@ -17,7 +17,7 @@ export function Suggestion({ suggestion, hexes, score, onApply }) {
   const effect =
     suggestion.score === score ? `The score stays ${score}.` : `The score goes from ${score} to ${suggestion.score}.`;
   return (
-    <Card padded testID="suggestion">
+    <Card padded>
       <View style={styles.row}>
         <ContrastSample text={hexes[index]} ground={hexes[against]} />
         <Icon name="arrow-right" size={18} tone="muted" />

@@ -14,7 +14,7 @@ export function KitCard({ kit, onOpen, onMenu }) {
   const { primary, secondary, accent, background, text } = kit.roles;
   const ink = readableOn(primary, [background, text]);
   return (
-    <Card testID="kit-card">
+    <Card>
       <Tap onPress={onOpen} style={styles.open}>
         <ColorFrame>
           <View style={[styles.face, { backgroundColor: primary }]}>

@@ -52,14 +52,14 @@ const TouchLayer = memo(function TouchLayer({ on }) {
   );
 });
 
-const NumberField = memo(function NumberField({ label, value, min, max, onChange, onSettle }) {
+const NumberField = memo(function NumberField({ label, value, onChange, onSettle }) {
   const styles = useStyles();
   const [typed, type, forget] = useTypedText(value);
   const gesture = useId();
 
   function onChangeText(text) {
     const number = Number.parseFloat(text.replace(',', '.'));
-    const next = Number.isNaN(number) ? value : onChange(clamp(number, min, max), gesture);
+    const next = Number.isNaN(number) ? value : onChange(number, gesture);
     type(text, next);
   }
 
@@ -120,7 +120,7 @@ export function Slider({ label, unit, value, min = 0, max, whole, track, thumb, 
           <TouchLayer on={on} />
         </View>
       </View>
-      <NumberField label={label} value={value} min={min} max={max} onChange={on.change} onSettle={onSettle} />
+      <NumberField label={label} value={value} onChange={on.change} onSettle={onSettle} />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useColumnWidth } from '../../../hooks/useColumnWidth';
 import { lightTap } from '../../../services/device/haptics';
 import { moveSwatch } from '../../../utils/draft/edits';
+import { showsBase } from '../../../utils/draft/slots';
 import { columnsFor } from '../../../utils/grid';
 import { TILE } from '../constants';
 import { SwatchTile } from './SwatchTile';
@@ -57,7 +58,7 @@ export function SwatchGrid({ draft, chosenKey, onOpen, actions }) {
           index={index}
           cell={shown.indexOf(swatch)}
           grid={grid}
-          isBase={swatch.slot === 0 && swatch.hex === draft.base.hex}
+          isBase={showsBase(draft, swatch)}
           isChosen={swatch.key === chosenKey}
           onOpen={onOpen}
           onHover={onHover}

@@ -15,13 +15,14 @@ import {
   removeSwatch,
   toggleLock,
 } from '../../../utils/draft/edits';
+import { showsBase } from '../../../utils/draft/slots';
 import { colorNameProblem } from '../../../utils/records/palette';
 import { ColorEntry } from './ColorEntry';
 
 export function SwatchPanel({ draft, swatch, actions, onDone }) {
-  const { key, hex, name, locked, slot } = swatch;
+  const { key, hex, name, locked } = swatch;
   const index = draft.swatches.indexOf(swatch);
-  const isBase = slot === 0 && hex === draft.base.hex;
+  const isBase = showsBase(draft, swatch);
 
   function onMakeBase() {
     actions.edit(makeBase, key);
